@@ -1,0 +1,1 @@
+"""Values that pass between the vision, parser and verdict stages."""

@@ -1,0 +1,1 @@
+"""Rules and an instant in, a verdict out. No I/O."""
