@@ -1,0 +1,13 @@
+module.exports = {
+  // The first test of a file also loads React Native and the whole app.
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
+    testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  })),
+};

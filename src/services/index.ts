@@ -1,0 +1,10 @@
+export type * from './billing';
+export type * from './camera';
+export type * from './location';
+export type * from './map';
+export type * from './network';
+export type * from './notifier';
+export * from './services';
+export type * from './storage';
+export type * from './system';
+export type * from './types';
