@@ -1,4 +1,10 @@
-import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  use,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 
 import type { Billing } from './billing';
 import type { Camera } from './camera';
@@ -37,6 +43,7 @@ export interface Services {
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
   generateUuid: () => string;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
 }
 
 const ServicesContext = createContext<Services | null>(null);

@@ -1,8 +1,3 @@
 import { setUpTests } from 'react-native-reanimated';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-
 setUpTests();
