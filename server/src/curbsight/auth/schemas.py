@@ -1,0 +1,24 @@
+from typing import Annotated
+
+from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+
+from curbsight.schemas import CamelModel
+from curbsight.users.models import MAX_EMAIL_LENGTH
+
+# Longer than a code, so that a mistyped code is reported as wrong rather than as malformed.
+MAX_CODE_INPUT_LENGTH = 32
+
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), Field(max_length=MAX_EMAIL_LENGTH)]
+
+
+class CodeRequest(CamelModel):
+    email: EmailAddress
+
+
+class CodeVerification(CamelModel):
+    email: EmailAddress
+    code: Annotated[str, StringConstraints(max_length=MAX_CODE_INPUT_LENGTH)]
+
+
+class SessionToken(CamelModel):
+    token: str

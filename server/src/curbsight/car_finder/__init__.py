@@ -1,0 +1,1 @@
+"""The saved parking spot and its free trial."""

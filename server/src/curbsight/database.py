@@ -1,0 +1,67 @@
+"""The engine, and the column types and conventions of every table."""
+
+from datetime import UTC, datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+from uuid import UUID
+
+from sqlalchemy import Dialect, Engine, Enum, MetaData, TypeDecorator, Uuid, create_engine
+from sqlalchemy.dialects.mysql import DATETIME
+from sqlalchemy.orm import DeclarativeBase
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_SIZE = 10
+MAX_ENUM_VALUE_LENGTH = 32
+
+
+class UtcDateTime(TypeDecorator[datetime]):
+    """An aware datetime. MySQL stores no offset, and PyMySQL drops it without converting."""
+
+    impl = DATETIME(fsp=6)
+    cache_ok = True
+
+    def process_bind_param(self, value: datetime | None, _dialect: Dialect) -> datetime | None:
+        return value and value.astimezone(UTC).replace(tzinfo=None)
+
+    def process_result_value(self, value: datetime | None, _dialect: Dialect) -> datetime | None:
+        return value and value.replace(tzinfo=UTC)
+
+
+def _list_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[type, Any]] = {
+        datetime: UtcDateTime,
+        # MariaDB has a native UUID type and MySQL has none; CHAR(32) is the same on both.
+        UUID: Uuid(native_uuid=False),
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=MAX_ENUM_VALUE_LENGTH,
+            values_callable=_list_enum_values,
+        ),
+    }
+    # The default collations ignore accents, which would make josé@ and jose@ one account.
+    # Declare composite indexes after the model, with Index(), so that these options are inherited.
+    __table_args__: Any = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}  # noqa: RUF012
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        database_url,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        # A read that follows a row lock must see what the lock's previous holder committed.
+        isolation_level="READ COMMITTED",
+        pool_size=POOL_SIZE,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )

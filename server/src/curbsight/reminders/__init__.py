@@ -1,0 +1,1 @@
+"""The server copy of the reminders that the phone schedules."""

@@ -1,0 +1,39 @@
+"""The HTTP interface, without any service behind it."""
+
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from curbsight.auth.router import router as auth_router
+from curbsight.car_finder.router import router as car_finder_router
+from curbsight.errors import ErrorCode, describe_errors
+from curbsight.health import router as health_router
+from curbsight.reminders.router import router as reminders_router
+from curbsight.scans.router import router as scans_router
+from curbsight.subscriptions.router import router as subscriptions_router
+from curbsight.usage.router import router as usage_router
+from curbsight.users.router import router as users_router
+
+# The upload route sets its own limit.
+MAX_BODY_BYTES = 128 * 1024
+
+
+def create_routed_app() -> FastAPI:
+    app = FastAPI(
+        title="Curbsight",
+        version=version("curbsight"),
+        description="The WebSocket at /scans/progress takes a SessionToken as its first message, "
+        "answers ProgressReady, then sends a ProgressEvent for each stage of the user's scans.",
+        responses=describe_errors(ErrorCode.INVALID_REQUEST, ErrorCode.SERVICE_UNAVAILABLE),
+        generate_unique_id_function=lambda route: route.name,
+        max_body_size=MAX_BODY_BYTES,
+    )
+    app.include_router(auth_router)
+    app.include_router(users_router)
+    app.include_router(usage_router)
+    app.include_router(scans_router)
+    app.include_router(reminders_router)
+    app.include_router(car_finder_router)
+    app.include_router(subscriptions_router)
+    app.include_router(health_router)
+    return app

@@ -1,0 +1,1 @@
+"""Scans: upload, analysis, history and retention."""
