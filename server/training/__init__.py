@@ -1,0 +1,1 @@
+"""Renders synthetic signs and trains the symbol models on them."""

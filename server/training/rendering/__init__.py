@@ -1,0 +1,1 @@
+"""A deterministic sign renderer, shared by the training script and the tests."""
