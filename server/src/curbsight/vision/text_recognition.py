@@ -1,0 +1,80 @@
+"""Reads lines of text with the PP-OCR recognizer, a CTC network."""
+
+import string
+from collections.abc import Iterable
+from concurrent.futures import ThreadPoolExecutor
+
+import cv2
+import numpy as np
+import onnx
+from cv2.typing import MatLike
+from onnx import numpy_helper
+
+from curbsight.signs.panel import TextLine
+from curbsight.vision.geometry import Points, Rectangle
+from curbsight.vision.runtime import create_session, load_ocr_model
+
+MODEL_FILE_NAME = "PP-OCRv6_rec_small.onnx"
+INPUT_HEIGHT = 48
+MIN_INPUT_WIDTH = 32
+MAX_INPUT_WIDTH = 640
+# The model's 18,710 classes are cut down to these, after the CTC blank at index 0.
+ALPHABET = string.ascii_letters + string.digits + "#$&'(),-./:½¼ "
+
+
+class TextRecognizer:
+    def __init__(self, thread_count: int) -> None:
+        model = load_ocr_model(MODEL_FILE_NAME)
+        _restrict_alphabet(model)
+        # A line is too small to divide among threads, so each thread reads lines of its own.
+        self._session = create_session(model.SerializeToString(), thread_count=1)
+        self._thread_count = thread_count
+
+    def read_lines(self, crops: Iterable[MatLike]) -> list[TextLine]:
+        with ThreadPoolExecutor(self._thread_count) as executor:
+            return list(executor.map(self._read_line, crops))
+
+    def _read_line(self, crop: MatLike) -> TextLine:
+        blob = cv2.dnn.blobFromImage(crop, 1 / 127.5, mean=(127.5,) * 3, swapRB=True)
+        probabilities = self._session.run(None, {"x": blob})[0][0]
+        classes = probabilities.argmax(axis=1)
+        run_starts = np.flatnonzero(np.diff(classes, prepend=-1))
+        run_scores = np.maximum.reduceat(probabilities.max(axis=1), run_starts)
+        characters = [
+            (ALPHABET[class_index - 1], float(score))
+            for class_index, score in zip(classes[run_starts], run_scores, strict=True)
+            if class_index > 0
+        ]
+        scores = [score for character, score in characters if character.isalnum()]
+        text = "".join(character for character, _ in characters).strip()
+        return TextLine(text, float(np.mean(scores)) if scores else 0)
+
+
+def crop_line(photo: MatLike, corners: Points, stretch: float = 1) -> MatLike:
+    """Warp the quadrilateral `corners` to the recognizer's height, widened by `stretch`."""
+    top, right, bottom, left = np.linalg.norm(corners - np.roll(corners, -1, axis=0), axis=1)
+    aspect_ratio = stretch * (top + bottom) / (left + right)
+    width = int(np.clip(INPUT_HEIGHT * aspect_ratio, MIN_INPUT_WIDTH, MAX_INPUT_WIDTH))
+    # warpPerspective has no area filter, so large text is sampled densely and then reduced.
+    density = 2 if left > 2 * INPUT_HEIGHT else 1
+    size = (width * density, INPUT_HEIGHT * density)
+    target = Rectangle(0, 0, *size).corners
+    homography = cv2.getPerspectiveTransform(
+        (corners - 0.5).astype(np.float32), (target - 0.5).astype(np.float32)
+    )
+    crop = cv2.warpPerspective(
+        photo, homography, size, flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE
+    )
+    return cv2.resize(crop, (width, INPUT_HEIGHT), interpolation=cv2.INTER_AREA)
+
+
+def _restrict_alphabet(model: onnx.ModelProto) -> None:
+    metadata = {entry.key: entry.value for entry in model.metadata_props}
+    classes = ["", *metadata["character"].splitlines(), " "]
+    kept_indices = [0, *map(classes.index, ALPHABET)]
+    for initializer in model.graph.initializer:
+        if initializer.dims[-1:] == [len(classes)]:
+            weights = numpy_helper.to_array(initializer)[..., kept_indices]
+            initializer.CopyFrom(numpy_helper.from_array(weights, initializer.name))
+    model.graph.output[0].type.tensor_type.shape.dim[-1].dim_value = len(kept_indices)
+    model.graph.ClearField("value_info")
