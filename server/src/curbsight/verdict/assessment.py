@@ -16,6 +16,8 @@ class Verdict(StrEnum):
 
 
 class MoveReason(StrEnum):
+    """Ordered by severity: of two reasons at the same instant, the first is reported."""
+
     NO_STOPPING = auto()
     TOW_AWAY = auto()
     STREET_CLEANING = auto()
