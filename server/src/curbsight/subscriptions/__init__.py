@@ -1,0 +1,1 @@
+"""Store purchases and the tier that they grant."""
