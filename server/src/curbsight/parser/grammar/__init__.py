@@ -1,0 +1,1 @@
+"""A recursive-descent grammar that turns one panel's tokens into clauses."""

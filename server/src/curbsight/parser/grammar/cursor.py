@@ -1,0 +1,73 @@
+"""A position in a list of tokens, with backtracking."""
+
+from collections.abc import Callable, Iterable, Sequence
+from typing import TypeVar
+
+from curbsight.parser.tokenizer import Token
+from curbsight.parser.vocabulary import TokenKind
+
+Result = TypeVar("Result")
+
+
+class Cursor:
+    """A production takes a cursor and returns None if it does not match.
+
+    It may leave the cursor anywhere when it fails, so callers go through `try_parse`.
+    """
+
+    def __init__(self, tokens: Sequence[Token]) -> None:
+        self.tokens = tokens
+        self.index = 0
+
+    def peek_token(self, offset: int = 0) -> Token | None:
+        index = self.index + offset
+        return self.tokens[index] if 0 <= index < len(self.tokens) else None
+
+    def has_kind(self, *kinds: TokenKind, offset: int = 0) -> bool:
+        token = self.peek_token(offset)
+        return token is not None and token.kind in kinds
+
+    def accept_token(self, predicate: Callable[[Token], bool]) -> Token | None:
+        """Consume and return the next token if it satisfies `predicate`."""
+        token = self.peek_token()
+        if token is None or not predicate(token):
+            return None
+        self.index += 1
+        return token
+
+    def accept_kind(self, *kinds: TokenKind) -> Token | None:
+        return self.accept_token(lambda token: token.kind in kinds)
+
+    def accept_text(self, *texts: str) -> Token | None:
+        return self.accept_token(lambda token: token.text in texts)
+
+    def accept_run(self, *kinds: TokenKind) -> list[Token]:
+        """Consume and return all consecutive tokens of `kinds`."""
+        tokens = []
+        while token := self.accept_kind(*kinds):
+            tokens.append(token)
+        return tokens
+
+    def try_parse(self, production: Callable[["Cursor"], Result | None]) -> Result | None:
+        """Run `production`, and restore the position if it does not match."""
+        start_index = self.index
+        result = production(self)
+        if result is None:
+            self.index = start_index
+        return result
+
+    def can_parse(self, *productions: Callable[["Cursor"], object]) -> bool:
+        """Return whether any of `productions` matches here, without consuming a token."""
+        start_index = self.index
+        is_match = any(self.try_parse(production) is not None for production in productions)
+        self.index = start_index
+        return is_match
+
+    def get_tokens_since(self, start_index: int) -> tuple[Token, ...]:
+        return tuple(self.tokens[start_index : self.index])
+
+
+def format_tokens(tokens: Iterable[Token]) -> str:
+    """Return the printed words of `tokens` in lower case, for text that users see."""
+    text = " ".join(token.spelling for token in tokens if token.spelling)
+    return text.replace(" - ", "-").replace(" / ", "/").replace(" ,", ",").strip("-/,& ").lower()

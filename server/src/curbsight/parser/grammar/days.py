@@ -1,0 +1,109 @@
+"""Days of the week: MON THRU FRI, SAT-SUN-HOL, EXCEPT SUNDAY, 1ST & 3RD TUESDAY."""
+
+from dataclasses import replace
+
+from curbsight.parser.clauses import Days
+from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.vocabulary import PHRASES_BY_KIND, TokenKind
+from curbsight.signs.rule import ALL_DAYS, LAST_WEEK_OF_MONTH
+
+_WEEKDAY_NAMES = PHRASES_BY_KIND[TokenKind.WEEKDAY]
+# These are also zone names and stray letters, so they count only in a range: M-F.
+_WEEKDAY_INITIALS = {"SU": 0, "M": 1, "MO": 1, "TU": 2, "W": 3, "TH": 4, "F": 5, "FR": 5, "SA": 6}
+_WORKWEEK = frozenset({1, 2, 3, 4, 5})
+_NAMED_DAYS = {
+    TokenKind.EVERY_DAY: Days(frozenset(ALL_DAYS)),
+    TokenKind.WORKWEEK: Days(_WORKWEEK),
+    TokenKind.WEEKEND: Days(frozenset(ALL_DAYS) - _WORKWEEK),
+    TokenKind.SCHOOL_DAYS: Days(_WORKWEEK, is_school_days=True),
+    TokenKind.HOLIDAY: Days(frozenset(), has_holidays=True),
+}
+
+
+def parse_days(cursor: Cursor) -> Days | None:
+    """days = [EXCEPT] [weeks] day_list [weeks OF_MONTH] [ONLY | EXCEPTED]"""
+    has_except = cursor.accept_kind(TokenKind.EXCEPT)
+    cursor.accept_text("ON")
+    weeks = cursor.try_parse(_parse_weeks)
+    days = _parse_day_list(cursor)
+    if days is None:
+        return None
+    weeks = weeks or cursor.try_parse(_parse_trailing_weeks)
+    cursor.accept_kind(TokenKind.OF_MONTH)
+    cursor.accept_text("ONLY")
+    is_excluded = bool(has_except or cursor.accept_kind(TokenKind.EXCEPTED))
+    return replace(days, weeks_of_month=weeks or (), is_excluded=is_excluded)
+
+
+def parse_weekday(cursor: Cursor) -> int | None:
+    token = cursor.accept_kind(TokenKind.WEEKDAY)
+    return _WEEKDAY_NAMES.index(token.text) if token else None
+
+
+def _parse_day_list(cursor: Cursor) -> Days | None:
+    """day_list = item {[AND | OR | DASH] item}"""
+    if (first_item := _parse_item(cursor)) is None:
+        return None
+    items = [first_item]
+    while item := cursor.try_parse(_parse_next_item):
+        items.append(item)
+    return Days(
+        frozenset(day for item in items for day in item.days),
+        has_holidays=any(item.has_holidays for item in items),
+        is_school_days=any(item.is_school_days for item in items),
+    )
+
+
+def _parse_next_item(cursor: Cursor) -> Days | None:
+    separators = cursor.accept_run(TokenKind.AND, TokenKind.OR, TokenKind.DASH)
+    item = _parse_item(cursor)
+    # "MON-FRI, HOLIDAYS EXCEPTED" excepts only the holidays; "SUN & HOLIDAYS EXCEPTED" both.
+    is_joined = any(separator.text != "," for separator in separators)
+    return None if cursor.has_kind(TokenKind.EXCEPTED) and not is_joined else item
+
+
+def _parse_item(cursor: Cursor) -> Days | None:
+    """item = named_days | weekday_chain | weekday"""
+    if token := cursor.accept_kind(*_NAMED_DAYS):
+        return _NAMED_DAYS[token.kind]
+    if chain := cursor.try_parse(_parse_weekday_chain):
+        return chain
+    weekday = parse_weekday(cursor)
+    return None if weekday is None else Days(frozenset({weekday}))
+
+
+def _parse_weekday_chain(cursor: Cursor) -> Days | None:
+    """Two linked days are a range, MON-FRI. More are a list, MON-WED-FRI."""
+    if (first_day := _parse_weekday_or_initial(cursor)) is None:
+        return None
+    days = [first_day]
+    while (day := cursor.try_parse(_parse_linked_weekday)) is not None:
+        days.append(day)
+    if len(days) == 2:
+        week_from_first_day = ALL_DAYS[first_day:] + ALL_DAYS[:first_day]
+        return Days(frozenset(week_from_first_day[: week_from_first_day.index(days[1]) + 1]))
+    return Days(frozenset(days)) if len(days) > 2 else None
+
+
+def _parse_linked_weekday(cursor: Cursor) -> int | None:
+    is_linked = cursor.accept_run(TokenKind.DASH, TokenKind.TO)
+    return _parse_weekday_or_initial(cursor) if is_linked else None
+
+
+def _parse_weekday_or_initial(cursor: Cursor) -> int | None:
+    initial = cursor.accept_text(*_WEEKDAY_INITIALS)
+    return _WEEKDAY_INITIALS[initial.text] if initial else parse_weekday(cursor)
+
+
+def _parse_weeks(cursor: Cursor) -> tuple[int, ...] | None:
+    """weeks = ORDINAL {[AND] ORDINAL}"""
+    weeks = []
+    while ordinal := cursor.accept_kind(TokenKind.ORDINAL):
+        weeks.append(LAST_WEEK_OF_MONTH if ordinal.text == "LAST" else int(ordinal.text[0]))
+        cursor.accept_run(TokenKind.AND)
+    return tuple(weeks) or None
+
+
+def _parse_trailing_weeks(cursor: Cursor) -> tuple[int, ...] | None:
+    weeks = _parse_weeks(cursor)
+    return weeks if cursor.accept_text("WEEK") or cursor.has_kind(TokenKind.OF_MONTH) else None

@@ -1,0 +1,84 @@
+"""Time limits: 2 HOUR PARKING, 90 MIN LIMIT, MAX STAY 1.5 HOURS, 1/2P, P10, 3 HMP."""
+
+from fractions import Fraction
+
+from curbsight.parser.clauses import TimeLimit
+from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.grammar.times import parse_time_range
+from curbsight.parser.vocabulary import TokenKind
+from curbsight.signs.rule import MINUTES_PER_HOUR
+
+_UNIT_MINUTES = {
+    TokenKind.HOUR: MINUTES_PER_HOUR,
+    TokenKind.METERED_HOUR: MINUTES_PER_HOUR,
+    TokenKind.MINUTE: 1,
+    TokenKind.METERED_MINUTE: 1,
+}
+_METERED_UNITS = (TokenKind.METERED_HOUR, TokenKind.METERED_MINUTE)
+# Any other limit, such as 21 hours, is a misreading.
+_POSTED_LIMIT_MINUTES = {
+    *(1, 2, 3),
+    *range(5, 181, 5),
+    *(hours * MINUTES_PER_HOUR for hours in (*range(4, 15), 16, 18, 24, 36, 48, 72)),
+}
+
+
+def parse_time_limit(cursor: Cursor) -> TimeLimit | None:
+    limit = (
+        cursor.try_parse(_parse_limit_with_unit)
+        or cursor.try_parse(_parse_hours_before_p)
+        or cursor.try_parse(_parse_minutes_after_p)
+    )
+    cursor.accept_text("ONLY")
+    return limit if limit and limit.minutes in _POSTED_LIMIT_MINUTES else None
+
+
+def _parse_limit_with_unit(cursor: Cursor) -> TimeLimit | None:
+    """limit_with_unit = [LIMIT] amount unit {PARKING | LIMIT}"""
+    prefixes = cursor.accept_run(TokenKind.LIMIT)
+    amount = _parse_amount(cursor)
+    cursor.accept_kind(TokenKind.DASH)
+    unit = cursor.accept_kind(*_UNIT_MINUTES)
+    if amount is None or unit is None:
+        return None
+    suffixes = cursor.accept_run(TokenKind.PARKING, TokenKind.LIMIT)
+    return TimeLimit(
+        int(amount * _UNIT_MINUTES[unit.kind]),
+        is_metered=unit.kind in _METERED_UNITS,
+        can_be_footer={token.kind for token in prefixes + suffixes} == {TokenKind.LIMIT},
+    )
+
+
+def _parse_hours_before_p(cursor: Cursor) -> TimeLimit | None:
+    """Australian 2P is two hours."""
+    amount = _parse_amount(cursor)
+    return TimeLimit(int(amount * MINUTES_PER_HOUR)) if amount and cursor.accept_text("P") else None
+
+
+def _parse_minutes_after_p(cursor: Cursor) -> TimeLimit | None:
+    """Australian P10 is ten minutes."""
+    if not cursor.accept_text("P") or cursor.can_parse(
+        parse_time_range, _parse_limit_with_unit, _parse_hours_before_p
+    ):
+        return None
+    number = cursor.accept_token(lambda token: token.text.isdigit())
+    return TimeLimit(int(number.text)) if number else None
+
+
+def _parse_amount(cursor: Cursor) -> Fraction | None:
+    """amount = fraction | NUMBER [fraction]"""
+    if fraction := cursor.try_parse(_parse_fraction):
+        return fraction
+    number = cursor.accept_kind(TokenKind.NUMBER)
+    if number is None or ":" in number.text:
+        return None
+    return Fraction(number.text) + (cursor.try_parse(_parse_fraction) or 0)
+
+
+def _parse_fraction(cursor: Cursor) -> Fraction | None:
+    numerator = cursor.accept_text("1", "3")
+    if cursor.accept_kind(TokenKind.HALF):
+        return Fraction(1, 2)
+    if numerator and cursor.accept_text("/") and (denominator := cursor.accept_text("2", "4")):
+        return Fraction(int(numerator.text), int(denominator.text))
+    return None

@@ -1,0 +1,61 @@
+"""Text with no effect on the rules: fines, phone numbers, distances, the city's name."""
+
+from curbsight.parser.clauses import Remark
+from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.grammar.limits import parse_time_limit
+from curbsight.parser.grammar.times import parse_time_range
+from curbsight.parser.tokenizer import Token
+from curbsight.parser.vocabulary import TokenKind
+
+_NOTICE_KINDS = (
+    TokenKind.NUMBER,
+    TokenKind.UNKNOWN,
+    TokenKind.FILLER,
+    TokenKind.DASH,
+    TokenKind.AND,
+)
+
+
+def parse_remark(cursor: Cursor) -> Remark | None:
+    """remark = notice | other_duration | measurement | price | FILLER"""
+    start_index = cursor.index
+    is_match = (
+        cursor.try_parse(_parse_notice)
+        or cursor.try_parse(_parse_other_duration)
+        or cursor.try_parse(parse_measurement)
+        or cursor.try_parse(_parse_price)
+        or cursor.accept_kind(TokenKind.FILLER)
+    )
+    return Remark(cursor.get_tokens_since(start_index)) if is_match else None
+
+
+def parse_measurement(cursor: Cursor) -> Token | None:
+    """measurement = NUMBER [DASH] MEASURE"""
+    number = cursor.accept_kind(TokenKind.NUMBER)
+    cursor.accept_kind(TokenKind.DASH)
+    return number if cursor.accept_kind(TokenKind.MEASURE) else None
+
+
+def _parse_notice(cursor: Cursor) -> Token | None:
+    """notice = REMARK {number or word on the same line}"""
+    remark = cursor.accept_kind(TokenKind.REMARK)
+    while remark and not cursor.can_parse(parse_time_range, parse_time_limit):
+        if not cursor.accept_token(
+            lambda token: token.kind in _NOTICE_KINDS and token.line_index == remark.line_index
+        ):
+            break
+    return remark
+
+
+def _parse_other_duration(cursor: Cursor) -> Token | None:
+    """A duration that is no limit: NO RETURN WITHIN 1 HOUR, 25 CENTS PER 15 MIN."""
+    prefix = cursor.accept_kind(TokenKind.NO_RETURN) or cursor.accept_text("PER")
+    return (
+        prefix
+        if prefix and (cursor.accept_kind(TokenKind.HOUR) or parse_time_limit(cursor))
+        else None
+    )
+
+
+def _parse_price(cursor: Cursor) -> Token | None:
+    return cursor.accept_text("$", "#") and cursor.accept_kind(TokenKind.NUMBER)

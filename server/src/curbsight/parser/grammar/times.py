@@ -1,0 +1,123 @@
+"""Times of day: 8AM-6PM, 7-9A, 10:30 TO NOON, 7.30-18.30, 730-4."""
+
+from dataclasses import dataclass
+from itertools import product
+
+from curbsight.parser.clauses import ANY_TIME, TimeRange
+from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.vocabulary import TokenKind
+from curbsight.parser.windows import measure_duration
+from curbsight.signs.rule import MINUTES_PER_DAY, MINUTES_PER_HOUR
+
+_NOON = 12 * MINUTES_PER_HOUR
+# Signs use round minutes, 12:01 and 11:59. Any other value is a misreading or a phone number.
+_POSTED_MINUTES = {*range(0, MINUTES_PER_HOUR, 5), 1, 29, 59}
+# Without AM or PM, a start from 7 o'clock is in the morning. "4-6" may be either.
+_EARLIEST_IMPLIED_MORNING = 7 * MINUTES_PER_HOUR
+
+
+@dataclass(frozen=True)
+class ClockTime:
+    # Minutes after midnight: one value, or the AM and the PM value if the sign gives neither.
+    candidates: tuple[int, ...]
+    is_24_hour: bool = False
+
+    @property
+    def has_meridiem(self) -> bool:
+        return len(self.candidates) == 1 and not self.is_24_hour
+
+
+def parse_time_range(cursor: Cursor) -> TimeRange | None:
+    """time_range = ANY_TIME | "24" HOUR | time [TO] time | "BETWEEN" time "&" time"""
+    if cursor.accept_kind(TokenKind.ANY_TIME) or cursor.try_parse(_parse_24_hours):
+        return ANY_TIME
+    is_between = cursor.accept_text("BETWEEN")
+    start = parse_time(cursor)
+    has_separator = cursor.accept_run(TokenKind.DASH, TokenKind.TO) or (
+        is_between and cursor.accept_text("&")
+    )
+    if start is None or (end := parse_time(cursor)) is None:
+        return None
+    # OCR often loses the dash, but only two complete times are a range without one.
+    if not has_separator and not (start.has_meridiem and end.has_meridiem):
+        return None
+    # In "2P 8AM-6PM" the second time starts the range, and 2P is a limit.
+    if cursor.can_parse(_parse_range_end):
+        return None
+    return _resolve_range(start, end)
+
+
+def parse_time(cursor: Cursor) -> ClockTime | None:
+    """time = ["12"] (NOON | MIDNIGHT) | NUMBER [meridiem]"""
+    if (named_minute := cursor.try_parse(_parse_named_time)) is not None:
+        return ClockTime((named_minute,))
+    number = cursor.accept_kind(TokenKind.NUMBER)
+    if number is None or (minute := _convert_digits(number.text)) is None:
+        return None
+    offset = cursor.try_parse(_parse_meridiem)
+    if minute >= _NOON + MINUTES_PER_HOUR:
+        return None if offset == 0 else ClockTime((minute,), is_24_hour=True)
+    if offset is not None:
+        # "0AM" is 10AM with a digit lost.
+        return ClockTime((minute % _NOON + offset,)) if minute >= MINUTES_PER_HOUR else None
+    if number.text.startswith("0"):
+        return ClockTime((minute,), is_24_hour=True)
+    return ClockTime((minute, (minute + _NOON) % MINUTES_PER_DAY))
+
+
+def _parse_24_hours(cursor: Cursor) -> bool | None:
+    is_match = cursor.accept_text("24") and cursor.accept_kind(TokenKind.HOUR)
+    return True if is_match and not cursor.has_kind(TokenKind.LIMIT, TokenKind.PARKING) else None
+
+
+def _parse_range_end(cursor: Cursor) -> ClockTime | None:
+    if not cursor.accept_kind(TokenKind.DASH, TokenKind.TO):
+        return None
+    time = parse_time(cursor)
+    return (
+        None
+        if cursor.has_kind(TokenKind.DASH, TokenKind.TO, TokenKind.HOUR, TokenKind.MINUTE)
+        else time
+    )
+
+
+def _parse_named_time(cursor: Cursor) -> int | None:
+    cursor.accept_text("12", "12:00", "12.00")
+    if cursor.accept_kind(TokenKind.NOON):
+        return _NOON
+    return 0 if cursor.accept_kind(TokenKind.MIDNIGHT) else None
+
+
+def _parse_meridiem(cursor: Cursor) -> int | None:
+    """Return the minute at which the named half of the day starts."""
+    if cursor.accept_text("AM", "A"):
+        return 0
+    return _NOON if cursor.accept_text("PM", "P") else None
+
+
+def _convert_digits(text: str) -> int | None:
+    """Return the minutes after midnight for 7, 7:30, 7.30 or 730; None if it is no time."""
+    hours, _, minutes = text.replace(".", ":").partition(":")
+    if not minutes:
+        hours, minutes = (hours[:-2], hours[-2:]) if len(hours) > 2 else (hours, "00")
+    if len(hours) > 2 or len(minutes) != 2 or int(minutes) not in _POSTED_MINUTES:
+        return None
+    minute = int(hours) * MINUTES_PER_HOUR + int(minutes)
+    return minute if minute <= MINUTES_PER_DAY else None
+
+
+def _resolve_range(start: ClockTime, end: ClockTime) -> TimeRange:
+    """Choose the shortest range that fits: 7-9AM starts at 07:00, and so does 7-6PM."""
+    starts = start.candidates if end.has_meridiem else start.candidates[:1]
+    start_minute, end_minute = min(
+        product(starts, end.candidates), key=lambda pair: measure_duration(*pair)
+    )
+    is_end_open = len(end.candidates) > 1
+    is_start_open = len(start.candidates) > 1 and start_minute < _EARLIEST_IMPLIED_MORNING
+    # "8AM-10" has lost the word that tells a 2-hour range from a 14-hour one.
+    is_end_lost = start.has_meridiem and end_minute <= _NOON
+    return TimeRange(
+        start_minute % MINUTES_PER_DAY,
+        end_minute or MINUTES_PER_DAY,
+        is_ambiguous=is_end_open and (is_start_open or is_end_lost),
+    )

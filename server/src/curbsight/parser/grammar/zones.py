@@ -1,0 +1,53 @@
+"""Permit zone names: ZONE 14, AREA B2, DISTRICT NO. 34, AREA F OR N, PERMIT S."""
+
+from curbsight.parser.clauses import Zone
+from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.grammar.dates import parse_date_range
+from curbsight.parser.grammar.days import parse_days
+from curbsight.parser.grammar.limits import parse_time_limit
+from curbsight.parser.grammar.times import parse_time_range
+from curbsight.parser.tokenizer import Token
+from curbsight.parser.vocabulary import TokenKind
+
+# A longer unknown word is more likely other text than a zone's name.
+_MAX_NAME_LETTERS = 2
+
+
+def parse_zones(cursor: Cursor) -> list[Zone] | None:
+    """zones = (ZONE | PERMIT) ["NO" | "#"] names | names, if PERMIT follows"""
+    if cursor.accept_kind(TokenKind.ZONE, TokenKind.PERMIT):
+        cursor.accept_text("NO", "#")
+        return _parse_names(cursor)
+    zones = _parse_names(cursor)
+    return zones if cursor.has_kind(TokenKind.PERMIT) else None
+
+
+def _parse_names(cursor: Cursor) -> list[Zone] | None:
+    """names = name {(AND | OR) name}"""
+    if (first_zone := _parse_name(cursor)) is None:
+        return None
+    zones = [first_zone]
+    while zone := cursor.try_parse(_parse_next_name):
+        zones.append(zone)
+    return zones
+
+
+def _parse_next_name(cursor: Cursor) -> Zone | None:
+    return _parse_name(cursor) if cursor.accept_run(TokenKind.AND, TokenKind.OR) else None
+
+
+def _parse_name(cursor: Cursor) -> Zone | None:
+    if cursor.can_parse(parse_time_range, parse_time_limit, parse_days, parse_date_range):
+        return None
+    if (first_part := cursor.accept_token(_is_name_part)) is None:
+        return None
+    name = first_part.text
+    while part := cursor.accept_token(lambda token: token.is_attached and _is_name_part(token)):
+        name += part.text
+    return None if cursor.has_kind(TokenKind.MERIDIEM) else Zone(name)
+
+
+def _is_name_part(token: Token) -> bool:
+    is_letter = len(token.text) == 1 and token.text.isalpha()
+    is_short_word = token.kind is TokenKind.UNKNOWN and len(token.text) <= _MAX_NAME_LETTERS
+    return is_letter or is_short_word or token.text.isdigit()

@@ -1,0 +1,94 @@
+"""The clauses of one regulation, and the kind of rule that they add up to."""
+
+from dataclasses import dataclass
+from typing import TypeVar
+
+from curbsight.parser.clauses import (
+    Clause,
+    Exemption,
+    Heading,
+    HeadingClause,
+    Marker,
+    PermitExemption,
+    ScheduleClause,
+    TimeLimit,
+)
+from curbsight.signs.rule import RuleKind
+
+ClauseType = TypeVar("ClauseType")
+
+BANS = (Heading.NO_PARKING, Heading.NO_STOPPING, Heading.STREET_CLEANING)
+RESERVATIONS = (
+    Heading.LOADING,
+    Heading.RESERVED,
+    Heading.RESERVED_FOR_UNKNOWN,
+    Heading.PERMIT_ONLY,
+)
+PAYMENTS = (Heading.PAYMENT, Heading.PAYMENT_INSTRUCTION)
+
+
+@dataclass(frozen=True)
+class Regulation:
+    """One heading with its schedule and qualifiers: NO PARKING 7-9AM 4-6PM EXCEPT SUNDAY."""
+
+    clauses: tuple[Clause, ...] = ()
+
+    def add_clauses(self, *clauses: Clause) -> "Regulation":
+        return Regulation((*self.clauses, *clauses))
+
+    def get_clauses(self, clause_type: type[ClauseType]) -> list[ClauseType]:
+        return [clause for clause in self.clauses if isinstance(clause, clause_type)]
+
+    def has_clause(self, *clauses: Clause) -> bool:
+        return any(clause in self.clauses for clause in clauses)
+
+    @property
+    def headings(self) -> list[HeadingClause]:
+        return [clause for clause in self.clauses if isinstance(clause, HeadingClause)]
+
+    @property
+    def schedule(self) -> list[ScheduleClause]:
+        return [clause for clause in self.clauses if isinstance(clause, ScheduleClause)]
+
+    @property
+    def is_prohibition(self) -> bool:
+        return self.has_clause(*BANS, *RESERVATIONS)
+
+    @property
+    def is_total_ban(self) -> bool:
+        """Whether it lets nobody park, so that a limit or a fee cannot be part of it."""
+        has_users = self.has_clause(*RESERVATIONS) or self.get_clauses(Exemption)
+        return self.has_clause(*BANS) and not has_users
+
+    @property
+    def kind(self) -> RuleKind | None:
+        """None if the clauses state no rule."""
+        if self.is_prohibition:
+            return self._classify_prohibition()
+        limits = self.get_clauses(TimeLimit)
+        if self.has_clause(*PAYMENTS) or any(limit.is_metered for limit in limits):
+            return RuleKind.METER
+        permits = self.get_clauses(PermitExemption)
+        if limits:
+            return RuleKind.PERMIT if permits else RuleKind.TIME_LIMIT
+        if any(not permit.is_explicit for permit in permits):
+            return RuleKind.PERMIT
+        if self.has_clause(Heading.PARKING_PERMITTED):
+            return RuleKind.NO_PARKING if self.schedule else RuleKind.OTHER
+        if self.schedule:
+            return RuleKind.TOW_AWAY if self.has_clause(Marker.TOW_AWAY) else None
+        return RuleKind.OTHER if self.has_clause(Marker.PARKING_POSITION) else None
+
+    def _classify_prohibition(self) -> RuleKind:
+        if self.has_clause(Heading.STREET_CLEANING):
+            return RuleKind.STREET_CLEANING
+        exempts_loading = any(clause.is_for_loading for clause in self.get_clauses(Exemption))
+        if self.has_clause(Heading.LOADING) or exempts_loading:
+            return RuleKind.LOADING
+        if self.has_clause(Heading.NO_STOPPING):
+            return RuleKind.NO_STOPPING
+        if self.has_clause(Heading.RESERVED, Heading.RESERVED_FOR_UNKNOWN):
+            return RuleKind.NO_PARKING
+        if self.has_clause(Heading.PERMIT_ONLY) or self.get_clauses(PermitExemption):
+            return RuleKind.PERMIT
+        return RuleKind.NO_PARKING

@@ -1,0 +1,101 @@
+"""Splits a line into words, and corrects OCR errors against the vocabulary."""
+
+import re
+import unicodedata
+from collections.abc import Iterable
+from dataclasses import dataclass
+from functools import lru_cache
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from curbsight.parser.vocabulary import CANONICAL_WORDS
+
+NUMBER_PATTERN = re.compile(r"[0-9]+([:.][0-9]+)?")
+
+# Shorter words are one edit away from too many others: HOUR, FOUR, TOUR, YOUR.
+_MIN_CORRECTED_LENGTH = 5
+_CORRECTABLE_WORDS = [word for word in CANONICAL_WORDS if len(word) >= _MIN_CORRECTED_LENGTH]
+_MAX_WORD_LENGTH = max(map(len, CANONICAL_WORDS)) + 1
+
+# A run of characters is split into the words with the lowest total cost.
+_EXACT_COST = 2
+_LOOKALIKE_COST = 3
+_MISSPELLED_COST = 5
+_UNKNOWN_BASE_COST = 2
+
+_PUNCTUATION = str.maketrans("–—−~_⁄+", "-----/&", "'’")  # noqa: RUF001
+_DIGITS_TO_LETTERS = str.maketrans("012568", "OIZSGB")
+_LETTERS_TO_DIGITS = str.maketrans(
+    {"O": "0", "I": "1", "L": "1", "Z": "2", "S": "5", "G": "6", "B": "8", "H": "11"}
+)
+_ABBREVIATION_DOT_PATTERN = re.compile(r"(?<![0-9])\.|\.(?![0-9])")
+_FRACTION_PATTERN = re.compile("(?=[¼½¾])")
+_RUN_PATTERN = re.compile(r"(?:[A-Z0-9]|(?<=[0-9])[:.](?=[0-9]))+|[-/&,#$]")
+_QUANTITY_PATTERN = re.compile(
+    r"(?:(?<![A-Z])|(?<=TO))(?:[0-9OILZSGB]{1,2}(?::[0-9O]{2})?|H)(?= ?(?:[AP]M|HOUR|HR|MIN))"
+)
+
+
+@dataclass(frozen=True)
+class Word:
+    spelling: str
+    is_corrected: bool = False
+
+
+def split_runs(line: str) -> list[str]:
+    """Return the upper-case runs of letters and digits in `line`, and its punctuation marks."""
+    # The space keeps the whole part of 1½ apart from the numerator.
+    text = unicodedata.normalize("NFKD", _FRACTION_PATTERN.sub(" ", line))
+    text = "".join(character for character in text if not unicodedata.combining(character))
+    text = _ABBREVIATION_DOT_PATTERN.sub("", text.upper().translate(_PUNCTUATION))
+    text = _QUANTITY_PATTERN.sub(lambda match: match[0].translate(_LETTERS_TO_DIGITS), text)
+    return _RUN_PATTERN.findall(text)
+
+
+@lru_cache(maxsize=4096)
+def split_words(run: str) -> tuple[Word, ...]:
+    """Return the most likely words of a run without spaces: N0PARKING8AM is NO PARKING 8 AM."""
+    best_splits: dict[int, tuple[int, tuple[Word, ...]]] = {0: (0, ())}
+    for end in range(1, len(run) + 1):
+        candidates = [
+            (cost + match[0], (*words, match[1]))
+            for start, (cost, words) in best_splits.items()
+            if (match := _match_word(run, start, end))
+        ]
+        if candidates:
+            best_splits[end] = min(candidates, key=lambda candidate: candidate[0])
+    return best_splits[len(run)][1] if len(run) in best_splits else (Word(run),)
+
+
+def find_similar_word(text: str, spellings: Iterable[str]) -> str | None:
+    """Return the spelling one edit from `text`, or None unless all such have one meaning."""
+    matches = [
+        match[0] for match in process.extract(text, spellings, scorer=OSA.distance, score_cutoff=1)
+    ]
+    return matches[0] if len({CANONICAL_WORDS[match] for match in matches}) == 1 else None
+
+
+def _match_word(run: str, start: int, end: int) -> tuple[int, Word] | None:
+    """Return the cost and the word of reading `run[start:end]` as one word."""
+    text = run[start:end]
+    is_delimited = not run[start - 1 : start].isalpha() and not run[end : end + 1].isalpha()
+    if NUMBER_PATTERN.fullmatch(text):
+        return _EXACT_COST, Word(text)
+    if text[0].isdigit() and run[start - 1 : start].isdigit():
+        return None
+    if text in CANONICAL_WORDS and (len(text) > 1 or is_delimited):
+        return _EXACT_COST, Word(text)
+    letters = text.translate(_DIGITS_TO_LETTERS)
+    if letters in CANONICAL_WORDS and len(text) > 1:
+        return _LOOKALIKE_COST, Word(letters, is_corrected=True)
+    # A digit at either end is a number beside the word, and must not be edited away.
+    has_letter_ends = text[0].isalpha() and text[-1].isalpha()
+    is_correctable = (
+        has_letter_ends and _MIN_CORRECTED_LENGTH - is_delimited <= len(text) <= _MAX_WORD_LENGTH
+    )
+    if is_correctable and (spelling := find_similar_word(letters, _CORRECTABLE_WORDS)):
+        return _MISSPELLED_COST, Word(spelling, is_corrected=True)
+    if text.isalpha() and is_delimited:
+        return _UNKNOWN_BASE_COST + len(text), Word(text)
+    return None
