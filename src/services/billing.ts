@@ -1,4 +1,6 @@
-export type PlanId = 'monthly' | 'yearly';
+import type { components } from '@/api/schema';
+
+export type PlanId = components['schemas']['Plan'];
 
 export interface Plan {
   id: PlanId;
@@ -7,11 +9,7 @@ export interface Plan {
   currencyCode: string;
 }
 
-/** The request body of `POST /subscription/verify`. */
-export interface Purchase {
-  store: 'app_store' | 'google_play';
-  receipt: string;
-}
+export type Purchase = components['schemas']['ReceiptRequest'];
 
 export type PurchaseResult =
   { status: 'purchased'; purchase: Purchase } | { status: 'canceled' } | { status: 'failed' };

@@ -1,10 +1,11 @@
 import {
   createContext,
-  use,
   type ComponentType,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+
+import { useRequiredContext } from '@/hooks/use-required-context';
 
 import type { Billing } from './billing';
 import type { Camera } from './camera';
@@ -56,9 +57,5 @@ export function ServicesProvider({
 }
 
 export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (services === null) {
-    throw new Error('useServices must be called inside ServicesProvider.');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
 }

@@ -1,5 +1,6 @@
 import type { ImageSource } from 'expo-image';
 
+import type { Purchase } from './billing';
 import type { Coordinates } from './location';
 import type { Unsubscribe } from './types';
 
@@ -25,7 +26,7 @@ export interface Lifecycle {
 export interface Links {
   openAppSettings(): Promise<void>;
   openWalkingDirections(destination: Coordinates): Promise<void>;
-  openStoreSubscriptions(): Promise<void>;
+  openStoreSubscriptions(store: Purchase['store']): Promise<void>;
 }
 
 export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error';
