@@ -1,0 +1,20 @@
+import './preview.css';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { DesktopFrame } from './desktop-frame';
+import { createPreviewEnvironment } from './environment';
+import { Phone } from './phone';
+
+const DESKTOP_MIN_WIDTH = 800;
+
+if (window.innerWidth >= DESKTOP_MIN_WIDTH) {
+  registerRootComponent(DesktopFrame);
+} else {
+  const query = new URLSearchParams(window.location.search);
+  const environment = createPreviewEnvironment(query.get('api'));
+  // Gives the browser console the states that have no control.
+  Object.assign(window.parent, { preview: environment });
+  registerRootComponent(() => createElement(Phone, { environment }));
+}
