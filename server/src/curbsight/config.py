@@ -64,9 +64,12 @@ class Settings(DatabaseSettings):
     # How long POST /scans waits for the verdict before it answers 202. The app waits 30 s.
     scan_wait_seconds: float = Field(default=20, ge=0)
 
+    reader_thread_count: int = Field(default=1, ge=1)
+
     code_limit_per_address: RateLimit = "5/hour"
     code_limit_per_client: RateLimit = "60/hour"
     upload_limit_per_user: RateLimit = "30/minute"
+    receipt_limit_per_user: RateLimit = "20/minute"
 
     smtp: SmtpSettings = SmtpSettings()
     app_store: AppStoreSettings | None = None

@@ -1,17 +1,29 @@
 """The engine, and the column types and conventions of every table."""
 
+import re
 from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import Dialect, Engine, Enum, MetaData, TypeDecorator, Uuid, create_engine
+from sqlalchemy import (
+    Dialect,
+    Engine,
+    Enum,
+    ExceptionContext,
+    MetaData,
+    TypeDecorator,
+    Uuid,
+    create_engine,
+    event,
+)
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.orm import DeclarativeBase
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 10
 MAX_ENUM_VALUE_LENGTH = 32
+QUOTED_TEXT = re.compile("'.*'", re.DOTALL)
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -56,7 +68,7 @@ class Base(DeclarativeBase):
 
 
 def create_database_engine(database_url: str) -> Engine:
-    return create_engine(
+    engine = create_engine(
         database_url,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         # A read that follows a row lock must see what the lock's previous holder committed.
@@ -65,3 +77,16 @@ def create_database_engine(database_url: str) -> Engine:
         pool_pre_ping=True,
         hide_parameters=True,
     )
+    event.listen(engine, "handle_error", _redact_error_message)
+    return engine
+
+
+def _redact_error_message(context: ExceptionContext) -> None:
+    """Remove the values that MySQL quotes in a statement's error, such as a duplicate address."""
+    if context.statement is None or context.sqlalchemy_exception is None:
+        return
+    for error in (context.original_exception, context.sqlalchemy_exception):
+        error.args = tuple(
+            QUOTED_TEXT.sub("[redacted]", argument) if isinstance(argument, str) else argument
+            for argument in error.args
+        )

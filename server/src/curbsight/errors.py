@@ -4,9 +4,22 @@ from enum import StrEnum, auto
 from http import HTTPStatus
 from typing import Any
 
+import kombu.exceptions
+import sqlalchemy.exc
 from pydantic import Field
+from redis import RedisError
 
 from curbsight.schemas import CamelModel
+
+# Failures of MySQL, Redis and the photo directory, after which a retry can succeed.
+OUTAGE_ERRORS = (
+    sqlalchemy.exc.OperationalError,
+    sqlalchemy.exc.InterfaceError,
+    sqlalchemy.exc.TimeoutError,
+    kombu.exceptions.OperationalError,
+    RedisError,
+    OSError,
+)
 
 
 class ErrorCode(StrEnum):
@@ -76,6 +89,11 @@ class ApiError(Exception):
         self.message = message
         self.field = field
         self.headers = headers
+
+
+class InvalidFieldError(ApiError):
+    def __init__(self, field: str, requirement: str) -> None:
+        super().__init__(ErrorCode.INVALID_REQUEST, f"{field}: {requirement}", field=field)
 
 
 def describe_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:

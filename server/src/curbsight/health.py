@@ -3,6 +3,7 @@
 from typing import Literal
 
 from fastapi import APIRouter
+from sqlalchemy import select
 
 from curbsight.dependencies import AppServices
 from curbsight.schemas import CamelModel
@@ -23,4 +24,8 @@ async def check_health() -> Health:
 @router.get("/ready")
 def check_readiness(services: AppServices) -> Health:
     """Report that MySQL and Redis answer, and that the photo directory is writable."""
-    raise NotImplementedError
+    with services.session_factory() as session:
+        session.execute(select(1))
+    services.redis.ping()
+    services.photo_store.check_writable()
+    return Health(status="ok")

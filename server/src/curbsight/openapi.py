@@ -5,7 +5,7 @@ from typing import Any
 
 from pydantic.json_schema import models_json_schema
 
-from curbsight.routes import create_routed_app
+from curbsight.api import create_routed_app
 from curbsight.scans.schemas import ProgressEvent, ProgressReady
 
 

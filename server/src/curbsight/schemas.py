@@ -12,4 +12,6 @@ class CamelModel(BaseModel):
         validate_by_name=True,
         serialize_by_alias=True,
         from_attributes=True,
+        # A logged validation error must not contain an address or coordinates.
+        hide_input_in_errors=True,
     )

@@ -59,12 +59,15 @@ class Scan(Base):
 
     status: Mapped[ScanStatus] = mapped_column(default=ScanStatus.ANALYZING)
     failure_reason: Mapped[FailureReason | None]
+    # The time of the latest upload, including repeats.
     uploaded_at: Mapped[datetime]
     # How many times a worker has started to read the photo.
     attempt_count: Mapped[int] = mapped_column(default=0)
     # When the scan counts as stalled and is queued again. None once it is done or failed.
     requeue_at: Mapped[datetime | None] = mapped_column(index=True)
 
+    # Whether the scan is done and has coordinates. Stored so that it can be indexed.
+    is_spot: Mapped[bool] = mapped_column(default=False)
     confidence: Mapped[float] = mapped_column(Double, default=0)
     verdict: Mapped[Verdict | None]
     park_until: Mapped[datetime | None]
@@ -88,6 +91,17 @@ class Scan(Base):
     def is_low_confidence(self) -> bool:
         return self.status is ScanStatus.DONE and self.confidence < WARNING_THRESHOLD
 
+    def mark_done(self) -> None:
+        self.status = ScanStatus.DONE
+        self.is_spot = self.lat is not None
+        self.requeue_at = None
+
+    def mark_failed(self, reason: FailureReason) -> None:
+        self.status = ScanStatus.FAILED
+        self.failure_reason = reason
+        self.requeue_at = None
+
 
 Index("ix_scans_history", Scan.user_id, Scan.taken_at, Scan.id)
 Index("ix_scans_status", Scan.user_id, Scan.status, Scan.taken_at)
+Index("ix_scans_spot", Scan.user_id, Scan.is_spot, Scan.taken_at)

@@ -8,10 +8,13 @@ from curbsight.auth.dependencies import CurrentUser
 from curbsight.dependencies import AppServices
 from curbsight.errors import ErrorCode, describe_errors
 from curbsight.scans import history, submission
+from curbsight.scans.images import MAX_PHOTO_BYTES, create_thumbnail
 from curbsight.scans.schemas import ScanDetail, ScanPage, ScanStatus, ScanUpload
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
+MAX_FORM_OVERHEAD_BYTES = 64 * 1024
+PHOTO_CACHE_HEADERS = {"Cache-Control": "private, max-age=86400", "Vary": "Authorization"}
 
 ScanId = Annotated[UUID, Path(alias="id")]
 
@@ -25,6 +28,7 @@ router = APIRouter(
 
 @router.post(
     "",
+    max_body_size=MAX_PHOTO_BYTES + MAX_FORM_OVERHEAD_BYTES,
     responses={
         HTTPStatus.ACCEPTED.value: {"model": ScanDetail, "description": "Still analyzing"},
         **describe_errors(
@@ -55,7 +59,10 @@ async def create_scan(
 def list_scans(
     services: AppServices,
     user: CurrentUser,
-    cursor: Annotated[str | None, Query(description="The previous page's nextCursor.")] = None,
+    cursor: Annotated[
+        str | None,
+        Query(pattern=history.CURSOR_PATTERN, description="The previous page's nextCursor."),
+    ] = None,
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
 ) -> ScanPage:
     """List the user's unexpired scans, newest first."""
@@ -75,9 +82,15 @@ def delete_scan(services: AppServices, user: CurrentUser, scan_id: ScanId) -> No
 
 @router.get("/{id}/photo", response_class=Response, responses=_JPEG_OR_NOT_FOUND)
 def get_scan_photo(services: AppServices, user: CurrentUser, scan_id: ScanId) -> Response:
-    return Response(history.load_photo(services, user.id, scan_id))
+    photo_path = history.get_photo_path(services, user.id, scan_id)
+    return _create_jpeg_response(services.photo_store.read_photo(photo_path))
 
 
 @router.get("/{id}/thumbnail", response_class=Response, responses=_JPEG_OR_NOT_FOUND)
 def get_scan_thumbnail(services: AppServices, user: CurrentUser, scan_id: ScanId) -> Response:
-    return Response(history.load_photo(services, user.id, scan_id))
+    photo_path = history.get_photo_path(services, user.id, scan_id)
+    return _create_jpeg_response(create_thumbnail(services.photo_store.read_photo(photo_path)))
+
+
+def _create_jpeg_response(content: bytes) -> Response:
+    return Response(content, media_type="image/jpeg", headers=PHOTO_CACHE_HEADERS)

@@ -29,4 +29,4 @@ def update_profile(services: AppServices, user: CurrentUser, body: ProfileUpdate
 @router.delete("", status_code=HTTPStatus.NO_CONTENT)
 def delete_account(services: AppServices, user: CurrentUser) -> None:
     """Remove the account with all of its rows and photos. This does not stop store billing."""
-    deletion.delete_account(services, user.id)
+    deletion.delete_account(services, user)

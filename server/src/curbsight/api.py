@@ -1,15 +1,21 @@
-"""The HTTP interface, without any service behind it."""
+"""Assembles the HTTP application."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
 
+from curbsight.access_log import redact_access_log
 from curbsight.auth.router import router as auth_router
 from curbsight.car_finder.router import router as car_finder_router
+from curbsight.error_handlers import register_error_handlers
 from curbsight.errors import ErrorCode, describe_errors
 from curbsight.health import router as health_router
 from curbsight.reminders.router import router as reminders_router
+from curbsight.scans.progress_router import router as progress_router
 from curbsight.scans.router import router as scans_router
+from curbsight.services import Services
 from curbsight.subscriptions.router import router as subscriptions_router
 from curbsight.usage.router import router as usage_router
 from curbsight.users.router import router as users_router
@@ -18,7 +24,16 @@ from curbsight.users.router import router as users_router
 MAX_BODY_BYTES = 128 * 1024
 
 
+def create_app(services: Services) -> FastAPI:
+    app = create_routed_app()
+    app.state.services = services
+    register_error_handlers(app)
+    redact_access_log()
+    return app
+
+
 def create_routed_app() -> FastAPI:
+    """Create the app without services, which is enough to describe it."""
     app = FastAPI(
         title="Curbsight",
         version=version("curbsight"),
@@ -27,13 +42,21 @@ def create_routed_app() -> FastAPI:
         responses=describe_errors(ErrorCode.INVALID_REQUEST, ErrorCode.SERVICE_UNAVAILABLE),
         generate_unique_id_function=lambda route: route.name,
         max_body_size=MAX_BODY_BYTES,
+        lifespan=_manage_connections,
     )
     app.include_router(auth_router)
     app.include_router(users_router)
     app.include_router(usage_router)
     app.include_router(scans_router)
+    app.include_router(progress_router)
     app.include_router(reminders_router)
     app.include_router(car_finder_router)
     app.include_router(subscriptions_router)
     app.include_router(health_router)
     return app
+
+
+@asynccontextmanager
+async def _manage_connections(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.services.progress_channel.close_connections()

@@ -1,0 +1,7 @@
+"""The release entry of the API: `uvicorn curbsight.main:app`."""
+
+from curbsight.api import create_app
+from curbsight.config import Settings
+from curbsight.services import create_services
+
+app = create_app(create_services(Settings()))

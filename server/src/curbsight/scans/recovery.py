@@ -1,0 +1,43 @@
+"""Restarts scans whose worker died or whose queue message was lost."""
+
+import logging
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from curbsight.scans.models import Scan
+from curbsight.scans.schemas import FailureReason, ScanStage, ScanStatus
+from curbsight.services import Services
+
+logger = logging.getLogger(__name__)
+
+# A scan that is merely slow is also queued again; the second message then finds nothing to do.
+STALL_TIMEOUT = timedelta(seconds=15)
+# Stops a photo that crashes its worker from crashing every worker in turn.
+MAX_ATTEMPT_COUNT = 3
+MAX_ANALYSIS_DURATION = timedelta(minutes=5)
+BATCH_SIZE = 500
+
+
+def recover_stalled_scans(services: Services) -> None:
+    now = services.clock()
+    with services.session_factory.begin() as session:
+        scans = session.scalars(
+            select(Scan)
+            .where(Scan.requeue_at <= now)
+            .order_by(Scan.requeue_at)
+            .limit(BATCH_SIZE)
+            .with_for_update(skip_locked=True)
+        ).all()
+        for scan in scans:
+            is_overdue = now - scan.uploaded_at >= MAX_ANALYSIS_DURATION
+            if is_overdue or scan.attempt_count >= MAX_ATTEMPT_COUNT:
+                scan.mark_failed(FailureReason.SERVER_ERROR)
+            else:
+                scan.requeue_at = now + STALL_TIMEOUT
+    for scan in scans:
+        if scan.status is ScanStatus.FAILED:
+            logger.error("Scan %s failed after %d attempts", scan.id, scan.attempt_count)
+            services.progress_channel.publish_stage(scan.user_id, scan.id, ScanStage.FAILED)
+        else:
+            services.scan_queue.enqueue_scan(scan.id, has_priority=scan.priority)
