@@ -1,0 +1,9 @@
+export const queryKeys = {
+  user: ['user'],
+  usage: ['usage'],
+  spot: ['spot'],
+  history: ['history'],
+  scans: ['scans'],
+  scan: (scanId: string) => ['scans', scanId] as const,
+  permissions: ['permissions'],
+} as const;

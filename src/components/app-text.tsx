@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  MAX_FONT_SIZE,
+  type TextVariant,
+  Typography,
+} from '@/constants/design';
+import { useTheme } from '@/hooks/use-theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'auto' | 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  const typography = Typography[variant];
+  return (
+    <Text
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography.fontSize)}
+      style={[typography, { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

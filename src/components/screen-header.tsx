@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { TextButton, type TextButtonProps } from '@/components/text-button';
+import { Size, Spacing } from '@/constants/design';
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** Tabs have a large title; the screens above them have a compact one. */
+  isLarge?: boolean;
+  action?: TextButtonProps;
+}
+
+export function ScreenHeader({ title, isLarge = false, action }: ScreenHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      {title !== undefined && (
+        <AppText
+          numberOfLines={2}
+          role="heading"
+          style={styles.title}
+          variant={isLarge ? 'headline' : 'title'}
+        >
+          {title}
+        </AppText>
+      )}
+      {action && <TextButton {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: Size.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: Spacing.md,
+    paddingHorizontal: Spacing.md,
+    paddingVertical: Spacing.xxs,
+  },
+  title: { flex: 1 },
+});

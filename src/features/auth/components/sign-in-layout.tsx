@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { FadeInView } from '@/components/fade-in-view';
+import { LogoMark } from '@/components/logo-mark';
+import { Screen } from '@/components/screen';
+import { Spacing } from '@/constants/design';
+
+// Below this height, the logo would push the field and its button under the keyboard.
+const MIN_HEIGHT_FOR_LOGO = 740;
+
+interface SignInLayoutProps {
+  title: string;
+  description: ReactNode;
+  children: ReactNode;
+}
+
+export function SignInLayout({ title, description, children }: SignInLayoutProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_LOGO;
+
+  return (
+    <Screen>
+      <FadeInView style={[styles.content, isCompact && styles.compactContent]}>
+        {!isCompact && <LogoMark size={64} />}
+        <View style={styles.heading}>
+          {isCompact && (
+            <AppText color="accent" variant="eyebrow">
+              Curbsight
+            </AppText>
+          )}
+          <AppText role="heading" variant={isCompact ? 'headline' : 'display'}>
+            {title}
+          </AppText>
+          <AppText color="neutral">{description}</AppText>
+        </View>
+        <View style={styles.form}>{children}</View>
+      </FadeInView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: Spacing.lg, paddingHorizontal: Spacing.xs, paddingTop: Spacing.lg },
+  compactContent: { gap: Spacing.md, paddingHorizontal: 0, paddingTop: Spacing.xs },
+  heading: { gap: Spacing.xs },
+  form: { flexGrow: 1, gap: Spacing.md },
+});

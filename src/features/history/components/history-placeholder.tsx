@@ -1,0 +1,31 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { RequestErrorView } from '@/components/request-error-view';
+import { StateView } from '@/components/state-view';
+import { HistorySkeleton } from '@/features/history/components/history-skeleton';
+import { useRootNavigation } from '@/navigation/routes';
+
+/** Takes the place of the list while it has no rows. */
+export function HistoryPlaceholder({ history }: { history: UseInfiniteQueryResult }): ReactElement {
+  const navigation = useRootNavigation();
+
+  if (history.isError && !history.isFetching) {
+    return <RequestErrorView error={history.error} onRetry={() => void history.refetch()} />;
+  }
+  if (!history.isSuccess || history.hasNextPage) {
+    return <HistorySkeleton rowCount={4} />;
+  }
+  return (
+    <StateView
+      action={{
+        label: 'Scan a sign',
+        icon: 'scan',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Scan' }),
+      }}
+      icon="time"
+      message="Each verdict is saved here with its spot and reminder."
+      title="No scans yet — snap a sign to start"
+    />
+  );
+}

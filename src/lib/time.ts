@@ -1,0 +1,80 @@
+/**
+ * A `timestamp` is an ISO 8601 string. It is formatted in its own UTC offset, so a scan keeps the
+ * wall-clock times of its sign when the phone changes time zone.
+ */
+import moment, { type Moment } from 'moment';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+
+const DAYS_PER_WEEK = 7;
+
+/** Returns `date` as a timestamp in the phone's UTC offset. */
+export function createTimestamp(date: Date): string {
+  return moment(date).format();
+}
+
+export function addMinutes(timestamp: string, minutes: number): string {
+  return moment.parseZone(timestamp).add(minutes, 'minutes').format();
+}
+
+/** "17:00" or "5:00 PM". */
+export function formatTime(timestamp: string, uses24HourClock: boolean): string {
+  return moment.parseZone(timestamp).format(uses24HourClock ? 'HH:mm' : 'h:mm\u00A0A');
+}
+
+/** "17:00", "07:59 tomorrow", "07:59 Tue" or "07:59 Tue 19 Jan". */
+export function formatTimeAndDay(timestamp: string, now: Date, uses24HourClock: boolean): string {
+  const time = formatTime(timestamp, uses24HourClock);
+  const instant = moment.parseZone(timestamp);
+  const dayOffset = getDayOffset(instant, now);
+  if (dayOffset === 0) {
+    return time;
+  }
+  if (dayOffset === 1) {
+    return `${time} tomorrow`;
+  }
+  if (dayOffset === -1) {
+    return `${time} yesterday`;
+  }
+  return `${time} ${instant.format(Math.abs(dayOffset) < DAYS_PER_WEEK ? 'ddd' : 'ddd D MMM')}`;
+}
+
+/** "Today", "Yesterday", "Tuesday 5 January" or, in another year, "5 January 2026". */
+export function formatDay(timestamp: string, now: Date): string {
+  const instant = moment.parseZone(timestamp);
+  const dayOffset = getDayOffset(instant, now);
+  if (dayOffset === 0) {
+    return 'Today';
+  }
+  if (dayOffset === -1) {
+    return 'Yesterday';
+  }
+  return instant.isSame(now, 'year') ? instant.format('dddd D MMMM') : formatDate(timestamp);
+}
+
+/** "9 January 2028". */
+export function formatDate(timestamp: string): string {
+  return moment.parseZone(timestamp).format('D MMMM YYYY');
+}
+
+/** "42 m", "2 h 10 m" or "3 d 4 h". Rounds down, so that it never overstates the time left. */
+export function formatDuration(durationMs: number): string {
+  if (durationMs < MINUTE_MS) {
+    return 'under 1 m';
+  }
+  const duration = moment.duration(durationMs);
+  const days = { count: Math.floor(duration.asDays()), unit: 'd' };
+  const hours = { count: duration.hours(), unit: 'h' };
+  const minutes = { count: duration.minutes(), unit: 'm' };
+  return (days.count > 0 ? [days, hours] : [hours, minutes])
+    .filter(({ count }) => count > 0)
+    .map(({ count, unit }) => `${count} ${unit}`)
+    .join(' ');
+}
+
+/** Returns the number of calendar days from `now` to `instant`, in the offset of `instant`. */
+function getDayOffset(instant: Moment, now: Date): number {
+  const today = moment(now).utcOffset(instant.utcOffset()).startOf('day');
+  return instant.clone().startOf('day').diff(today, 'days');
+}
