@@ -33,6 +33,10 @@ class FakeReceiptVerifier:
         return provider_ref
 
     def fetch_purchase(self, provider_ref: str) -> Purchase:
+        if provider_ref not in self._purchases:
+            raise InvalidReceiptError(
+                "A fake purchase exists only in the process that verified it."
+            )
         return self._purchases[provider_ref]
 
 

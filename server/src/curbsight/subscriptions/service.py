@@ -20,6 +20,10 @@ from curbsight.users.models import User
 
 def redeem_receipt(services: Services, user_id: UUID, store: Store, receipt: str) -> None:
     """Assign the subscription that `receipt` identifies to the user, in its current state."""
+    # Every receipt uses the store's API quota, which all users share.
+    services.rate_limiter.count_request(
+        services.settings.receipt_limit_per_user, f"receipt:{user_id}"
+    )
     verifier = services.store_verifiers.get_receipt_verifier(store)
     fetched_at = services.clock()
     purchase = verifier.fetch_purchase(verifier.verify_receipt(receipt))

@@ -18,6 +18,9 @@ SIGNATURE_ALGORITHM = "ES256"
 RECEIPT_SIGNING_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.11.1")
 INTERMEDIATE_AUTHORITY_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.2.1")
 
+# Deeply nested JSON raises RecursionError, and a signedDate in year 1 or 9999 OverflowError.
+MALFORMED_TOKEN_ERRORS = (JOSEError, ValueError, RecursionError, OverflowError, x509.InvalidVersion)
+
 
 class SignedPayload(CamelModel):
     model_config = ConfigDict(val_temporal_unit="milliseconds")
@@ -43,9 +46,9 @@ def verify_signed_payload(
         leaf = _verify_certificate_chain(header, root_certificate, payload.signed_date)
         public_key = leaf.public_key().public_bytes(Encoding.PEM, PublicFormat.SubjectPublicKeyInfo)
         jws.verify(token, public_key, algorithms=[SIGNATURE_ALGORITHM])
-    except (VerificationError, x509.ExtensionNotFound, x509.InvalidVersion) as error:
+    except (VerificationError, x509.ExtensionNotFound) as error:
         raise InvalidReceiptError("The JWS has an untrusted x5c certificate chain.") from error
-    except (JOSEError, ValueError) as error:
+    except MALFORMED_TOKEN_ERRORS as error:
         raise InvalidReceiptError("The JWS is malformed or its signature is invalid.") from error
     return payload
 
@@ -59,13 +62,14 @@ def _verify_certificate_chain(
         PolicyBuilder()
         .store(Store([root_certificate]))
         .time(signed_at)
-        # The leaf is no TLS certificate: it has no subject alternative name.
+        # The leaf is not a TLS certificate: it has no subject alternative name.
         .extension_policies(
             ca_policy=ExtensionPolicy.webpki_defaults_ca(), ee_policy=ExtensionPolicy.permit_all()
         )
         .build_client_verifier()
     )
-    chain = verifier.verify(leaf, [intermediate]).chain
+    issuer = verifier.verify(leaf, [intermediate]).chain[1]
+    # Each lookup raises ExtensionNotFound if the extension is absent.
     leaf.extensions.get_extension_for_oid(RECEIPT_SIGNING_OID)
-    chain[1].extensions.get_extension_for_oid(INTERMEDIATE_AUTHORITY_OID)
+    issuer.extensions.get_extension_for_oid(INTERMEDIATE_AUTHORITY_OID)
     return leaf
