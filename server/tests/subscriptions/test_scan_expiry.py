@@ -1,0 +1,56 @@
+from datetime import timedelta
+
+from curbsight.subscriptions.refresh import refresh_due_subscriptions
+from tests.subscriptions.api import buy_from_google_play
+
+
+def test_an_upgrade_clears_the_expiry_of_existing_scans(account, google_play, clock):
+    account.create_scan()
+
+    buy_from_google_play(account, google_play)
+    clock.advance(days=8)
+
+    assert len(account.list_scans()) == 1
+
+
+def test_an_upgrade_does_not_affect_another_users_scans(account, sign_in, google_play, clock):
+    account.create_scan()
+
+    buy_from_google_play(sign_in("other@example.com"), google_play)
+    clock.advance(days=8)
+
+    assert account.list_scans() == []
+
+
+def test_an_expired_receipt_does_not_clear_the_expiry(account, google_play, clock):
+    account.create_scan()
+
+    buy_from_google_play(account, google_play, state="EXPIRED")
+    clock.advance(days=8)
+
+    assert account.list_scans() == []
+
+
+def test_a_recovered_payment_clears_the_expiry(services, account, google_play, clock):
+    subscription = buy_from_google_play(account, google_play, state="ON_HOLD", expiry_time=clock())
+    account.create_scan()
+    subscription.state = "ACTIVE"
+    subscription.expiry_time += timedelta(days=30)
+    clock.advance(days=1)
+
+    refresh_due_subscriptions(services)
+    clock.advance(days=8)
+
+    assert len(account.list_scans()) == 1
+
+
+def test_a_downgrade_sets_no_expiry_on_existing_scans(services, account, google_play, clock):
+    subscription = buy_from_google_play(account, google_play)
+    account.create_scan()
+    subscription.state = "EXPIRED"
+    clock.advance(days=1)
+
+    refresh_due_subscriptions(services)
+    clock.advance(days=8)
+
+    assert len(account.list_scans()) == 1
