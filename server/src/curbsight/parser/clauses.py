@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from enum import Enum, auto
 
-from curbsight.parser.tokenizer import Token
+from curbsight.parser.tokens import Token
 from curbsight.parser.windows import Window
 from curbsight.signs.rule import MINUTES_PER_DAY, Side
 
@@ -42,7 +42,7 @@ class TimeLimit:
     minutes: int
     is_metered: bool = False
     # "30 MINUTE LIMIT" can end a loading zone's text; "30 MINUTE PARKING" cannot.
-    can_be_footer: bool = False
+    is_qualifier: bool = False
 
 
 @dataclass(frozen=True)
@@ -72,8 +72,9 @@ class DaysOfMonth:
 
 @dataclass(frozen=True)
 class DateRange:
-    start_date: str
-    end_date: str
+    # Both None for YEAR ROUND.
+    start_date: str | None
+    end_date: str | None
 
 
 @dataclass(frozen=True)
@@ -95,7 +96,7 @@ class Exemption:
     """Vehicles other than permit holders to which a regulation does not apply."""
 
     text: str
-    is_for_loading: bool
+    is_for_loading: bool = False
 
 
 @dataclass(frozen=True)

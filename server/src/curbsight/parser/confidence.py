@@ -1,28 +1,31 @@
-"""How far to trust the rules of one sign."""
+"""Scores how far to trust a pole's rules. docs/sign-wording.md explains the method."""
 
-from curbsight.parser.clauses import Marker, ScheduleClause, Unexplained
+import math
+from collections.abc import Sequence
+
+from curbsight.parser.conflicts import has_conflict
+from curbsight.parser.doubts import Doubt, find_doubts
 from curbsight.parser.sign import Sign
-from curbsight.parser.vocabulary import TokenKind
+from curbsight.signs.reading import FAILURE_THRESHOLD
 
-_UNKNOWN_WORD_FACTOR = 0.93
-_STRAY_KEYWORD_FACTOR = 0.55
-_HARMLESS_KINDS = (TokenKind.AND, TokenKind.OR, TokenKind.DASH, TokenKind.ZONE)
-
-
-def estimate_confidence(sign: Sign) -> float:
-    confidence = min(token.score for token in sign.tokens)
-    for clause in sign.clauses:
-        if isinstance(clause, Unexplained) and clause.token.kind not in _HARMLESS_KINDS:
-            is_unknown = clause.token.kind is TokenKind.UNKNOWN
-            confidence *= _UNKNOWN_WORD_FACTOR if is_unknown else _STRAY_KEYWORD_FACTOR
-    return confidence
+# One serious doubt takes even a perfectly legible sign below the warning threshold.
+SERIOUS_DOUBT_FACTOR = 0.55
+_MINOR_DOUBT_FACTOR = 0.93
+_MINOR_DOUBTS = {Doubt.UNRELATED_TEXT, Doubt.CORRECTED_WORD}
 
 
-def is_unread(sign: Sign) -> bool:
-    if sign.is_cut_off or not sign.tokens:
-        return True
-    if sign.has_rule or Marker.OTHER_SIGN in sign.clauses:
-        return False
-    return any(
-        isinstance(clause, ScheduleClause) or clause is Marker.PARKING for clause in sign.clauses
+def estimate_confidence(signs: Sequence[Sign], has_unread_panel: bool) -> float:
+    """Return the confidence for `signs`, each of which has a rule."""
+    confidence = min(map(_estimate_sign_confidence, signs))
+    if has_unread_panel or has_conflict(signs):
+        confidence *= SERIOUS_DOUBT_FACTOR
+    # A doubtful rule, shown with a warning, helps the driver more than a failed scan.
+    return round(max(confidence, FAILURE_THRESHOLD), 2)
+
+
+def _estimate_sign_confidence(sign: Sign) -> float:
+    legibility = min(token.score for token in sign.rule_tokens)
+    return legibility * math.prod(
+        _MINOR_DOUBT_FACTOR if doubt in _MINOR_DOUBTS else SERIOUS_DOUBT_FACTOR
+        for doubt in find_doubts(sign)
     )

@@ -4,7 +4,9 @@ from dataclasses import dataclass
 from typing import TypeVar
 
 from curbsight.parser.clauses import (
+    ANY_TIME,
     Clause,
+    Condition,
     Exemption,
     Heading,
     HeadingClause,
@@ -51,8 +53,27 @@ class Regulation:
         return [clause for clause in self.clauses if isinstance(clause, ScheduleClause)]
 
     @property
+    def side(self) -> Side:
+        """Opposite arrows mean both sides, and so does no arrow."""
+        sides = {arrow.side for arrow in self.get_clauses(Arrow)}
+        return sides.pop() if len(sides) == 1 else Side.BOTH
+
+    @property
+    def is_excepted_by_next(self) -> bool:
+        """Whether it reads NO PARKING ANY TIME EXCEPT, with another regulation to follow."""
+        return self.clauses[-1:] == (Marker.EXCEPT,) and set(self.schedule) <= {ANY_TIME}
+
+    @property
+    def applies_at_other_times(self) -> bool:
+        return self.has_clause(Marker.OTHER_TIMES) or self.is_excepted_by_next
+
+    @property
+    def prohibitions(self) -> set[Heading]:
+        return {*BANS, *RESERVATIONS}.intersection(self.headings)
+
+    @property
     def is_prohibition(self) -> bool:
-        return self.has_clause(*BANS, *RESERVATIONS)
+        return bool(self.prohibitions)
 
     @property
     def is_total_ban(self) -> bool:
@@ -61,8 +82,16 @@ class Regulation:
         return self.has_clause(*BANS) and not has_users
 
     @property
+    def max_minutes(self) -> int | None:
+        """The limit for a private car. That of a reserved space is for its own users."""
+        limits = [] if self.is_prohibition else self.get_clauses(TimeLimit)
+        return min((limit.minutes for limit in limits), default=None)
+
+    @property
     def kind(self) -> RuleKind | None:
         """None if the clauses state no rule."""
+        if self.headings == [Heading.RESERVED_FOR_UNKNOWN] and not self._is_about_parking():
+            return None
         if self.is_prohibition:
             return self._classify_prohibition()
         limits = self.get_clauses(TimeLimit)
@@ -75,9 +104,13 @@ class Regulation:
             return RuleKind.PERMIT
         if self.has_clause(Heading.PARKING_PERMITTED):
             return RuleKind.NO_PARKING if self.schedule else RuleKind.OTHER
-        if self.schedule:
+        if any(isinstance(clause, ScheduleClause | Condition) for clause in self.clauses):
             return RuleKind.TOW_AWAY if self.has_clause(Marker.TOW_AWAY) else None
         return RuleKind.OTHER if self.has_clause(Marker.PARKING_POSITION) else None
+
+    def _is_about_parking(self) -> bool:
+        has_evidence = bool(self.schedule) or self.has_clause(Marker.PARKING, Marker.TOW_AWAY)
+        return has_evidence and not self.has_clause(Marker.OTHER_SIGN)
 
     def _classify_prohibition(self) -> RuleKind:
         if self.has_clause(Heading.STREET_CLEANING):

@@ -23,7 +23,7 @@ from curbsight.signs.rule import ALL_DAYS
 
 def build_windows(regulation: Regulation) -> tuple[Window, ...]:
     """Return the windows in which `regulation` applies. With no schedule, that is all times."""
-    if free_periods := _find_free_periods(regulation):
+    if free_periods := find_free_periods(regulation):
         return invert_windows(_expand_schedule(free_periods))
     return _expand_schedule(regulation.schedule)
 
@@ -35,10 +35,14 @@ def split_rows(schedule: Sequence[ScheduleClause]) -> list[list[ScheduleClause]]
     rows without it, and the type that closes it carries back: a season above or below all rows.
     """
     rows: list[dict[type, list[ScheduleClause]]] = [{}]
-    for clause_type, clauses in groupby(schedule, type):
-        if clause_type in rows[-1]:
+    for clause_type, group in groupby(schedule, type):
+        clauses = list(group)
+        is_final_exclusion = (
+            clauses[0] is schedule[-1] and isinstance(clauses[0], Days) and clauses[0].is_excluded
+        )
+        if clause_type in rows[-1] and not is_final_exclusion:
             rows.append({})
-        rows[-1][clause_type] = list(clauses)
+        rows[-1].setdefault(clause_type, []).extend(clauses)
     for previous_row, row in pairwise(rows):
         row.setdefault(type(schedule[0]), previous_row[type(schedule[0])])
     for next_row, row in pairwise(reversed(rows)):
@@ -46,7 +50,7 @@ def split_rows(schedule: Sequence[ScheduleClause]) -> list[list[ScheduleClause]]
     return [[clause for clauses in row.values() for clause in clauses] for row in rows]
 
 
-def _find_free_periods(regulation: Regulation) -> Sequence[ScheduleClause]:
+def find_free_periods(regulation: Regulation) -> Sequence[ScheduleClause]:
     """Return the schedule of a sign that posts when it does not apply, or nothing."""
     if regulation.headings == [Heading.PARKING_PERMITTED]:
         return regulation.schedule

@@ -1,6 +1,6 @@
 """Divides a panel's clauses into regulations."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from itertools import dropwhile, takewhile
 
 from curbsight.parser.clauses import (
@@ -16,27 +16,36 @@ from curbsight.parser.clauses import (
 from curbsight.parser.regulation import BANS, RESERVATIONS, Regulation
 
 
-def split_regulations(clauses: Sequence[Clause]) -> list[Regulation]:
+def split_regulations(clauses: Sequence[Clause]) -> tuple[Regulation, ...]:
     regulations = [Regulation()]
     for index, clause in enumerate(clauses):
         if _starts_regulation(clause, regulations[-1], clauses[index + 1 :]):
-            regulations.append(Regulation())
+            # A condition with hours of its own repeats no heading.
+            inherited = regulations[-1].headings if isinstance(clause, Condition) else []
+            regulations.append(Regulation(tuple(inherited[:1])))
         regulations[-1] = regulations[-1].add_clauses(clause)
-    return regulations
+    return tuple(regulations)
 
 
 def _starts_regulation(clause: Clause, current: Regulation, rest: Sequence[Clause]) -> bool:
+    if current.has_clause(Marker.OTHER_SIGN):
+        return isinstance(clause, HeadingClause) and clause is not Heading.RESERVED_FOR_UNKNOWN
     if current.kind is None:
         return False
-    if clause is Marker.OTHER_TIMES:
-        return bool(current.schedule)
-    if isinstance(clause, ScheduleClause):
-        return _starts_leading_schedule(clause, current, rest)
-    if not isinstance(clause, HeadingClause):
-        return False
-    if _contradicts_regulation(clause, current) or _is_between_arrows(current, rest):
-        return True
-    return _has_own_schedule(current, rest) and not _is_footer(clause, rest)
+    match clause:
+        case Marker.OTHER_SIGN:
+            return True
+        case Marker.OTHER_TIMES:
+            return bool(current.schedule)
+        case Condition():
+            return bool(
+                _list_timing_types(current.clauses) & _list_next_timing_types(rest) - {Condition}
+            )
+        case Heading() | TimeLimit():
+            if _contradicts_regulation(clause, current) or _is_between_arrows(current, rest):
+                return True
+            return _has_own_schedule(current, rest) and not _is_footer(clause, rest)
+    return isinstance(clause, ScheduleClause) and _starts_leading_schedule(clause, current, rest)
 
 
 def _starts_leading_schedule(
@@ -57,8 +66,10 @@ def _contradicts_regulation(heading: HeadingClause, current: Regulation) -> bool
         return bool(current.headings) and not current.is_prohibition
     if heading in RESERVATIONS:
         return False
-    is_second_limit = isinstance(heading, TimeLimit) and bool(current.get_clauses(TimeLimit))
-    return is_second_limit or current.is_total_ban
+    is_other_limit = isinstance(heading, TimeLimit) and any(
+        limit.minutes != heading.minutes for limit in current.get_clauses(TimeLimit)
+    )
+    return is_other_limit or current.is_total_ban
 
 
 def _is_between_arrows(current: Regulation, rest: Sequence[Clause]) -> bool:
@@ -70,13 +81,25 @@ def _is_between_arrows(current: Regulation, rest: Sequence[Clause]) -> bool:
 
 def _has_own_schedule(current: Regulation, rest: Sequence[Clause]) -> bool:
     """Return whether the next schedule is a new one, and not the remainder of the current one."""
-    from_schedule = dropwhile(lambda clause: not _is_timing(clause), rest)
-    until_heading = takewhile(lambda clause: not isinstance(clause, HeadingClause), from_schedule)
-    next_types = {type(clause) for clause in until_heading if _is_timing(clause)}
-    current_types = {type(clause) for clause in current.clauses if _is_timing(clause)}
+    from_heading = dropwhile(lambda clause: not _is_heading(clause), current.clauses)
+    current_types = _list_timing_types(from_heading if current.headings else current.clauses)
+    next_types = _list_next_timing_types(rest)
     if not current_types or not next_types:
         return False
     return bool(current_types & next_types or (current_types | next_types) & {Marker, Condition})
+
+
+def _list_next_timing_types(rest: Sequence[Clause]) -> set[type]:
+    from_timing = dropwhile(lambda clause: not _is_timing(clause), rest)
+    return _list_timing_types(takewhile(lambda clause: not _is_heading(clause), from_timing))
+
+
+def _list_timing_types(clauses: Iterable[Clause]) -> set[type]:
+    return {type(clause) for clause in clauses if _is_timing(clause)}
+
+
+def _is_heading(clause: Clause) -> bool:
+    return isinstance(clause, HeadingClause)
 
 
 def _is_footer(heading: HeadingClause, rest: Sequence[Clause]) -> bool:
@@ -84,7 +107,7 @@ def _is_footer(heading: HeadingClause, rest: Sequence[Clause]) -> bool:
     upcoming = Regulation(tuple(takewhile(lambda clause: not _is_timing(clause), rest)))
     if isinstance(heading, TimeLimit):
         needs_no_limit = upcoming.has_clause(*BANS) or bool(upcoming.get_clauses(TimeLimit))
-        return heading.can_be_footer and needs_no_limit
+        return heading.is_qualifier and needs_no_limit
     is_footer_wording = heading in (Heading.STREET_CLEANING, Heading.PAYMENT_INSTRUCTION)
     return is_footer_wording and bool(upcoming.headings)
 

@@ -1,34 +1,42 @@
-"""A parsed panel, together with any plates that modify it."""
+"""A parsed panel, or several panels that form one sign."""
 
 from dataclasses import dataclass
 from functools import cached_property
 
-from curbsight.parser.clauses import Clause
+from curbsight.parser.clauses import Clause, Remark, Unexplained
 from curbsight.parser.grammar.panel import parse_clauses
 from curbsight.parser.regulation import Regulation
 from curbsight.parser.segmentation import split_regulations
-from curbsight.parser.tokenizer import Token, tokenize_panel
-from curbsight.signs.panel import Box, Panel, TextLine
+from curbsight.parser.tokenizer import tokenize_panel
+from curbsight.parser.tokens import Token
+from curbsight.signs.panel import Panel, TextLine
 
 
 @dataclass(frozen=True)
 class Sign:
+    panel: Panel
     tokens: tuple[Token, ...]
-    clauses: tuple[Clause, ...]
-    raw_text: str
-    box: Box
-    is_cut_off: bool
-
-    @cached_property
-    def regulations(self) -> list[Regulation]:
-        return split_regulations(self.clauses)
+    regulations: tuple[Regulation, ...]
 
     @property
-    def has_rule(self) -> bool:
-        return any(regulation.kind for regulation in self.regulations)
+    def clauses(self) -> tuple[Clause, ...]:
+        return tuple(clause for regulation in self.regulations for clause in regulation.clauses)
+
+    @cached_property
+    def unexplained_tokens(self) -> list[Token]:
+        return [clause.token for clause in self.clauses if isinstance(clause, Unexplained)]
+
+    @cached_property
+    def rule_tokens(self) -> set[Token]:
+        """The tokens on which the rules rest."""
+        remarks = [clause.tokens for clause in self.clauses if isinstance(clause, Remark)]
+        return set(self.tokens).difference(self.unexplained_tokens, *remarks)
+
+    @property
+    def raw_text(self) -> str:
+        return " ".join(line.text for line in self.panel.elements if isinstance(line, TextLine))
 
 
 def parse_sign(panel: Panel) -> Sign:
     tokens = tokenize_panel(panel)
-    raw_text = " ".join(line.text for line in panel.elements if isinstance(line, TextLine))
-    return Sign(tuple(tokens), tuple(parse_clauses(tokens)), raw_text, panel.box, panel.is_cut_off)
+    return Sign(panel, tuple(tokens), split_regulations(parse_clauses(tokens)))

@@ -1,7 +1,6 @@
-"""Splits a line into words, and corrects OCR errors against the vocabulary."""
+"""Splits joined words and corrects misread ones against the vocabulary."""
 
 import re
-import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import lru_cache
@@ -18,39 +17,22 @@ _MIN_CORRECTED_LENGTH = 5
 _CORRECTABLE_WORDS = [word for word in CANONICAL_WORDS if len(word) >= _MIN_CORRECTED_LENGTH]
 _MAX_WORD_LENGTH = max(map(len, CANONICAL_WORDS)) + 1
 
-# A run of characters is split into the words with the lowest total cost.
-_EXACT_COST = 2
-_LOOKALIKE_COST = 3
-_MISSPELLED_COST = 5
-_UNKNOWN_BASE_COST = 2
+# A run is split into the words with the lowest total cost. Two exact words beat one correction,
+# so ZONE5 is not ZONES; a correction beats an unknown word of four letters or more.
+_EXACT_COST = 4
+_LOOKALIKE_COST = 9
+_MISSPELLED_COST = 11
+_UNKNOWN_LETTER_COST = 2
+# Keeps short words from being found inside unknown ones: SAT in SATELLITE.
+_JOINED_UNKNOWN_COST = 6
 
-_PUNCTUATION = str.maketrans("–—−~_⁄+", "-----/&", "'’")  # noqa: RUF001
 _DIGITS_TO_LETTERS = str.maketrans("012568", "OIZSGB")
-_LETTERS_TO_DIGITS = str.maketrans(
-    {"O": "0", "I": "1", "L": "1", "Z": "2", "S": "5", "G": "6", "B": "8", "H": "11"}
-)
-_ABBREVIATION_DOT_PATTERN = re.compile(r"(?<![0-9])\.|\.(?![0-9])")
-_FRACTION_PATTERN = re.compile("(?=[¼½¾])")
-_RUN_PATTERN = re.compile(r"(?:[A-Z0-9]|(?<=[0-9])[:.](?=[0-9]))+|[-/&,#$]")
-_QUANTITY_PATTERN = re.compile(
-    r"(?:(?<![A-Z])|(?<=TO))(?:[0-9OILZSGB]{1,2}(?::[0-9O]{2})?|H)(?= ?(?:[AP]M|HOUR|HR|MIN))"
-)
 
 
 @dataclass(frozen=True)
 class Word:
     spelling: str
     is_corrected: bool = False
-
-
-def split_runs(line: str) -> list[str]:
-    """Return the upper-case runs of letters and digits in `line`, and its punctuation marks."""
-    # The space keeps the whole part of 1½ apart from the numerator.
-    text = unicodedata.normalize("NFKD", _FRACTION_PATTERN.sub(" ", line))
-    text = "".join(character for character in text if not unicodedata.combining(character))
-    text = _ABBREVIATION_DOT_PATTERN.sub("", text.upper().translate(_PUNCTUATION))
-    text = _QUANTITY_PATTERN.sub(lambda match: match[0].translate(_LETTERS_TO_DIGITS), text)
-    return _RUN_PATTERN.findall(text)
 
 
 @lru_cache(maxsize=4096)
@@ -80,11 +62,12 @@ def _match_word(run: str, start: int, end: int) -> tuple[int, Word] | None:
     """Return the cost and the word of reading `run[start:end]` as one word."""
     text = run[start:end]
     is_delimited = not run[start - 1 : start].isalpha() and not run[end : end + 1].isalpha()
+    follows_digit = run[start - 1 : start].isdigit()
     if NUMBER_PATTERN.fullmatch(text):
         return _EXACT_COST, Word(text)
-    if text[0].isdigit() and run[start - 1 : start].isdigit():
+    if text[0].isdigit() and follows_digit:
         return None
-    if text in CANONICAL_WORDS and (len(text) > 1 or is_delimited):
+    if text in CANONICAL_WORDS and (len(text) > 1 or is_delimited or follows_digit):
         return _EXACT_COST, Word(text)
     letters = text.translate(_DIGITS_TO_LETTERS)
     if letters in CANONICAL_WORDS and len(text) > 1:
@@ -96,6 +79,7 @@ def _match_word(run: str, start: int, end: int) -> tuple[int, Word] | None:
     )
     if is_correctable and (spelling := find_similar_word(letters, _CORRECTABLE_WORDS)):
         return _MISSPELLED_COST, Word(spelling, is_corrected=True)
-    if text.isalpha() and is_delimited:
-        return _UNKNOWN_BASE_COST + len(text), Word(text)
+    if text.isalpha():
+        cost = _EXACT_COST + _UNKNOWN_LETTER_COST * len(text)
+        return cost if is_delimited else cost + _JOINED_UNKNOWN_COST, Word(text)
     return None

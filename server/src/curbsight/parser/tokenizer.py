@@ -1,9 +1,12 @@
 """Turns a panel's lines and symbols into tokens, by the longest phrase in the vocabulary."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
-from curbsight.parser.spelling import NUMBER_PATTERN, split_runs, split_words
+from curbsight.parser.normalization import split_runs
+from curbsight.parser.short_words import correct_short_words
+from curbsight.parser.spelling import NUMBER_PATTERN, split_words
+from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import CANONICAL_WORDS, KINDS_BY_PHRASE, TokenKind
 from curbsight.signs.panel import Panel, Symbol, SymbolKind, TextLine
 from curbsight.signs.rule import Side
@@ -23,20 +26,6 @@ _PICTOGRAM_KINDS = {
 }
 
 
-@dataclass(frozen=True)
-class Token:
-    kind: TokenKind
-    # Canonical words, such as MONDAY for MON. For an arrow, the value of its Side.
-    text: str
-    # The words as printed, after correction. Empty for a symbol.
-    spelling: str
-    line_index: int
-    score: float
-    is_corrected: bool = False
-    # Whether no space separates the token from the previous one, as with the 2 of B2.
-    is_attached: bool = False
-
-
 def tokenize_panel(panel: Panel) -> list[Token]:
     words: list[Token] = []
     for line_index, element in enumerate(panel.elements):
@@ -44,7 +33,7 @@ def tokenize_panel(panel: Panel) -> list[Token]:
             words.append(_tokenize_symbol(element, line_index))
         else:
             words.extend(_tokenize_line(element, line_index))
-    return list(_merge_phrases(words))
+    return list(_merge_phrases(correct_short_words(words)))
 
 
 def _tokenize_symbol(symbol: Symbol, line_index: int) -> Token:

@@ -24,6 +24,7 @@ class TokenKind(StrEnum):
     USER_CLASS = auto()
     PERMIT = auto()
     ZONE = auto()
+    COLOR = auto()
     SPACE = auto()
     RESERVED = auto()
     ONLY = auto()
@@ -54,10 +55,11 @@ class TokenKind(StrEnum):
     ODD_DATES = auto()
     EVEN_DATES = auto()
     MONTH = auto()
+    ALL_YEAR = auto()
 
     WHEN = auto()
     TRIGGER = auto()
-    OVERSIZE = auto()
+    OCCASION = auto()
 
     DASH = auto()
     TO = auto()

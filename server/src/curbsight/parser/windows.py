@@ -7,8 +7,7 @@ from dataclasses import dataclass, replace
 from curbsight.signs.rule import ALL_DAYS, MINUTES_PER_DAY
 
 MINUTES_PER_WEEK = len(ALL_DAYS) * MINUTES_PER_DAY
-ODD_DATES = tuple(range(1, 32, 2))
-EVEN_DATES = tuple(range(2, 32, 2))
+ALL_DATES = tuple(range(1, 32))
 
 # Start and end in minutes after Sunday 00:00. The end may lie in the next week.
 WeekInterval = tuple[int, int]
@@ -51,7 +50,7 @@ def invert_windows(windows: Sequence[Window]) -> tuple[Window, ...]:
     A seasonal or monthly window leaves its hours uncovered in some weeks, so they are returned too.
     """
     if len(windows) == 1 and _covers_alternate_dates(windows[0]):
-        other_dates = EVEN_DATES if windows[0].days_of_month == ODD_DATES else ODD_DATES
+        other_dates = tuple(day for day in ALL_DATES if day not in windows[0].days_of_month)
         return (replace(windows[0], days_of_month=other_dates),)
     gaps = []
     covered_until = 0

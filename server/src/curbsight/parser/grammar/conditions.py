@@ -2,23 +2,37 @@
 
 from curbsight.parser.clauses import Condition
 from curbsight.parser.grammar.cursor import Cursor, format_tokens
-from curbsight.parser.grammar.remarks import parse_measurement
+from curbsight.parser.grammar.free_text import accept_free_text
 from curbsight.parser.vocabulary import TokenKind
 
-_TRIGGER_KINDS = (TokenKind.TRIGGER, TokenKind.OVERSIZE)
-_WORD_KINDS = (*_TRIGGER_KINDS, TokenKind.WHEN, TokenKind.FILLER, TokenKind.UNKNOWN)
+_TRIGGER_KINDS = {TokenKind.TRIGGER, TokenKind.OCCASION}
+_WORD_KINDS = {*_TRIGGER_KINDS, TokenKind.WHEN, TokenKind.FILLER, TokenKind.UNKNOWN}
+_DETAIL_KINDS = {*_WORD_KINDS, TokenKind.NUMBER, TokenKind.MEASURE, TokenKind.DASH, TokenKind.OR}
 
 
 def parse_condition(cursor: Cursor) -> Condition | None:
-    """condition = [AND | OR] {word | measurement}, with a trigger among the words
+    """condition = ["&" | OR] free text that has a TRIGGER or an OCCASION
 
     A condition stops a rule from prohibiting, so WHEN before unknown words is not enough.
     """
-    is_additional = cursor.accept_text("&", "OR") is not None
-    start_index = cursor.index
-    while cursor.accept_run(*_WORD_KINDS) and cursor.try_parse(parse_measurement):
-        pass
-    tokens = cursor.get_tokens_since(start_index)
-    if not any(token.kind in _TRIGGER_KINDS for token in tokens):
+    has_conjunction = cursor.accept_text("&", "OR") is not None
+    if not cursor.has_kind(*_WORD_KINDS):
         return None
-    return Condition(format_tokens(tokens).capitalize(), is_additional)
+    tokens = accept_free_text(cursor, lambda token: token.kind in _DETAIL_KINDS)
+    kinds = {token.kind for token in tokens}
+    if not kinds & _TRIGGER_KINDS:
+        return None
+    is_explicit = bool(kinds & {TokenKind.WHEN, TokenKind.TRIGGER})
+    if is_explicit:
+        cursor.accept_suffix("ONLY")
+    elif cursor.has_kind(
+        TokenKind.ONLY,
+        TokenKind.EXCEPTED,
+        TokenKind.PARKING,
+        TokenKind.PERMIT,
+        TokenKind.USER_CLASS,
+    ):
+        # EVENT VEHICLES ONLY names users, not a time.
+        return None
+    text = format_tokens(tokens).capitalize()
+    return Condition(text, is_additional=has_conjunction or not is_explicit)

@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterable, Sequence
 from typing import TypeVar
 
-from curbsight.parser.tokenizer import Token
+from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import TokenKind
 
 Result = TypeVar("Result")
@@ -41,10 +41,23 @@ class Cursor:
     def accept_text(self, *texts: str) -> Token | None:
         return self.accept_token(lambda token: token.text in texts)
 
+    def accept_suffix(self, text: str) -> Token | None:
+        """Consume and return `text` only if it is on the same line as the previous token."""
+        line_index = self.tokens[self.index - 1].line_index
+        return self.accept_token(lambda token: (token.text, token.line_index) == (text, line_index))
+
     def accept_run(self, *kinds: TokenKind) -> list[Token]:
         """Consume and return all consecutive tokens of `kinds`."""
         tokens = []
         while token := self.accept_kind(*kinds):
+            tokens.append(token)
+        return tokens
+
+    def accept_line(self) -> list[Token]:
+        """Consume and return the tokens up to the end of the next token's line."""
+        line_index = self.tokens[self.index].line_index
+        tokens = []
+        while token := self.accept_token(lambda token: token.line_index == line_index):
             tokens.append(token)
         return tokens
 

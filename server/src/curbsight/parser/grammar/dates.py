@@ -6,15 +6,15 @@ from datetime import date
 
 from curbsight.parser.clauses import DateRange, DaysOfMonth
 from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.grammar.limits import parse_time_limit
 from curbsight.parser.grammar.times import parse_time
 from curbsight.parser.vocabulary import PHRASES_BY_KIND, TokenKind
-from curbsight.parser.windows import EVEN_DATES, ODD_DATES
+from curbsight.parser.windows import ALL_DATES
 
 _MONTH_NAMES = PHRASES_BY_KIND[TokenKind.MONTH]
 _CENTURY = 2000
 # Stands in for the year of a yearly date, so that 29 February is valid.
 _LEAP_YEAR = 2000
-_MAX_DAY_OF_MONTH = 31
 
 
 @dataclass(frozen=True)
@@ -25,24 +25,34 @@ class _PartialDate:
 
 
 def parse_days_of_month(cursor: Cursor) -> DaysOfMonth | None:
-    if cursor.accept_kind(TokenKind.ODD_DATES):
-        return DaysOfMonth(ODD_DATES)
-    return DaysOfMonth(EVEN_DATES) if cursor.accept_kind(TokenKind.EVEN_DATES) else None
+    """days_of_month = ODD_DATES | EVEN_DATES | day TO (day | "END") OF_MONTH"""
+    if parity := cursor.accept_kind(TokenKind.ODD_DATES, TokenKind.EVEN_DATES):
+        return DaysOfMonth(
+            ALL_DATES[::2] if parity.kind is TokenKind.ODD_DATES else ALL_DATES[1::2]
+        )
+    first = _parse_day(cursor)
+    if first is None or not cursor.accept_kind(TokenKind.DASH, TokenKind.TO):
+        return None
+    last = ALL_DATES[-1] if cursor.accept_text("END") else _parse_day(cursor)
+    if last is None or last < first or not cursor.accept_kind(TokenKind.OF_MONTH):
+        return None
+    return DaysOfMonth(tuple(range(first, last + 1)))
 
 
 def parse_date_range(cursor: Cursor) -> DateRange | None:
-    """date_range = date [TO (date | day [year])]"""
+    """date_range = ALL_YEAR | date [TO (date | day [year])]"""
+    if cursor.accept_kind(TokenKind.ALL_YEAR):
+        return DateRange(None, None)
+    is_numeric = cursor.can_parse(_parse_numeric_date)
+    follows_link = cursor.has_kind(TokenKind.DASH, TokenKind.TO, offset=-1)
     start = _parse_date(cursor)
     if start is None:
         return None
     end = cursor.try_parse(lambda cursor: _parse_range_end(cursor, start))
-    # On its own, 1/2 is more likely a limit that has lost its unit than the 2nd of January.
-    if (
-        end is None
-        and start.year is None
-        and (token := cursor.peek_token(-2))
-        and token.text == "/"
-    ):
+    # A date narrows a rule sharply, so a single one must be unmistakable: not the fraction 1/2,
+    # the verb MAY, or half of a range.
+    is_single_date = start.day and (start.year or not is_numeric) and not follows_link
+    if end is None and (not is_single_date or cursor.has_kind(TokenKind.DASH, TokenKind.TO)):
         return None
     try:
         return _build_range(start, end or start)
@@ -51,11 +61,11 @@ def parse_date_range(cursor: Cursor) -> DateRange | None:
 
 
 def _parse_range_end(cursor: Cursor, start: _PartialDate) -> _PartialDate | None:
-    if not cursor.accept_run(TokenKind.DASH, TokenKind.TO):
-        return None
+    """Without a dash, a second date still ends a range: that reading covers both dates."""
+    is_linked = cursor.accept_run(TokenKind.DASH, TokenKind.TO)
     if end := _parse_date(cursor):
         return end
-    day = _parse_day(cursor)
+    day = _parse_day(cursor) if is_linked else None
     return replace(start, day=day, year=cursor.try_parse(_parse_year)) if day else None
 
 
@@ -87,11 +97,11 @@ def _parse_numeric_date(cursor: Cursor) -> _PartialDate | None:
 def _parse_day(cursor: Cursor) -> int | None:
     if ordinal := cursor.accept_kind(TokenKind.ORDINAL):
         return int(ordinal.text[0]) if ordinal.text != "LAST" else None
-    if cursor.can_parse(_parse_start_of_hours):
+    if cursor.can_parse(_parse_start_of_hours, parse_time_limit):
         return None
     day = _parse_integer(cursor)
     cursor.accept_text("ST", "ND", "RD", "TH")
-    return day if day and day <= _MAX_DAY_OF_MONTH else None
+    return day if day in ALL_DATES else None
 
 
 def _parse_start_of_hours(cursor: Cursor) -> bool | None:

@@ -2,8 +2,8 @@
 
 from dataclasses import replace
 
-from curbsight.parser.clauses import Days
-from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.clauses import Days, Exemption
+from curbsight.parser.grammar.cursor import Cursor, format_tokens
 from curbsight.parser.vocabulary import PHRASES_BY_KIND, TokenKind
 from curbsight.signs.rule import ALL_DAYS, LAST_WEEK_OF_MONTH
 
@@ -30,9 +30,29 @@ def parse_days(cursor: Cursor) -> Days | None:
         return None
     weeks = weeks or cursor.try_parse(_parse_trailing_weeks)
     cursor.accept_kind(TokenKind.OF_MONTH)
-    cursor.accept_text("ONLY")
+    cursor.accept_suffix("ONLY")
     is_excluded = bool(has_except or cursor.accept_kind(TokenKind.EXCEPTED))
     return replace(days, weeks_of_month=weeks or (), is_excluded=is_excluded)
+
+
+def parse_included_days(cursor: Cursor) -> Days | None:
+    """included_days = "INCLUDING" day_list, which stresses that no day is left out"""
+    days = _parse_day_list(cursor) if cursor.accept_text("INCLUDING") else None
+    return _NAMED_DAYS[TokenKind.EVERY_DAY] if days else None
+
+
+def parse_free_days(cursor: Cursor) -> Exemption | None:
+    """free_days = day_list "FREE" | "FREE" [PARKING] ["ON"] day_list
+
+    A limit may still apply on a free day, so the days are only shown.
+    """
+    start_index = cursor.index
+    if has_prefix := cursor.accept_text("FREE"):
+        cursor.accept_kind(TokenKind.PARKING)
+        cursor.accept_text("ON")
+    if _parse_day_list(cursor) is None or not (has_prefix or cursor.accept_text("FREE")):
+        return None
+    return Exemption(format_tokens(cursor.get_tokens_since(start_index)).title())
 
 
 def parse_weekday(cursor: Cursor) -> int | None:
@@ -63,10 +83,10 @@ def _parse_next_item(cursor: Cursor) -> Days | None:
 
 
 def _parse_item(cursor: Cursor) -> Days | None:
-    """item = named_days | weekday_chain | weekday"""
+    """item = named_days | weekday_chain | unlinked_range | weekday"""
     if token := cursor.accept_kind(*_NAMED_DAYS):
         return _NAMED_DAYS[token.kind]
-    if chain := cursor.try_parse(_parse_weekday_chain):
+    if chain := cursor.try_parse(_parse_weekday_chain) or cursor.try_parse(_parse_unlinked_range):
         return chain
     weekday = parse_weekday(cursor)
     return None if weekday is None else Days(frozenset({weekday}))
@@ -80,9 +100,21 @@ def _parse_weekday_chain(cursor: Cursor) -> Days | None:
     while (day := cursor.try_parse(_parse_linked_weekday)) is not None:
         days.append(day)
     if len(days) == 2:
-        week_from_first_day = ALL_DAYS[first_day:] + ALL_DAYS[:first_day]
-        return Days(frozenset(week_from_first_day[: week_from_first_day.index(days[1]) + 1]))
+        return _build_range(*days)
     return Days(frozenset(days)) if len(days) > 2 else None
+
+
+def _parse_unlinked_range(cursor: Cursor) -> Days | None:
+    """MON FRI has lost its dash. MON THU has not: many streets are cleaned on those two days."""
+    if not cursor.accept_text("MONDAY"):
+        return None
+    last_day = cursor.accept_text("FRIDAY", "SATURDAY", "SUNDAY")
+    return _build_range(1, _WEEKDAY_NAMES.index(last_day.text)) if last_day else None
+
+
+def _build_range(first_day: int, last_day: int) -> Days:
+    week = ALL_DAYS[first_day:] + ALL_DAYS[:first_day]
+    return Days(frozenset(week[: week.index(last_day) + 1]))
 
 
 def _parse_linked_weekday(cursor: Cursor) -> int | None:

@@ -24,13 +24,27 @@ _POSTED_LIMIT_MINUTES = {
 
 
 def parse_time_limit(cursor: Cursor) -> TimeLimit | None:
-    limit = (
+    """time_limit = limit [limit FREE] [ONLY]"""
+    limit = _parse_limit(cursor)
+    if limit is None or limit.minutes not in _POSTED_LIMIT_MINUTES:
+        return None
+    cursor.try_parse(_parse_free_period)
+    cursor.accept_suffix("ONLY")
+    return limit
+
+
+def _parse_free_period(cursor: Cursor) -> TimeLimit | None:
+    """The unpaid start of a paid stay does not shorten the stay."""
+    period = _parse_limit(cursor)
+    return period if cursor.accept_kind(TokenKind.FREE) else None
+
+
+def _parse_limit(cursor: Cursor) -> TimeLimit | None:
+    return (
         cursor.try_parse(_parse_limit_with_unit)
         or cursor.try_parse(_parse_hours_before_p)
         or cursor.try_parse(_parse_minutes_after_p)
     )
-    cursor.accept_text("ONLY")
-    return limit if limit and limit.minutes in _POSTED_LIMIT_MINUTES else None
 
 
 def _parse_limit_with_unit(cursor: Cursor) -> TimeLimit | None:
@@ -45,7 +59,7 @@ def _parse_limit_with_unit(cursor: Cursor) -> TimeLimit | None:
     return TimeLimit(
         int(amount * _UNIT_MINUTES[unit.kind]),
         is_metered=unit.kind in _METERED_UNITS,
-        can_be_footer={token.kind for token in prefixes + suffixes} == {TokenKind.LIMIT},
+        is_qualifier={token.kind for token in prefixes + suffixes} == {TokenKind.LIMIT},
     )
 
 

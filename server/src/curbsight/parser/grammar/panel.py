@@ -6,14 +6,14 @@ from curbsight.parser.clauses import Arrow, Clause, Heading, Marker, Unexplained
 from curbsight.parser.grammar.conditions import parse_condition
 from curbsight.parser.grammar.cursor import Cursor
 from curbsight.parser.grammar.dates import parse_date_range, parse_days_of_month
-from curbsight.parser.grammar.days import parse_days
+from curbsight.parser.grammar.days import parse_days, parse_free_days, parse_included_days
 from curbsight.parser.grammar.limits import parse_time_limit
 from curbsight.parser.grammar.remarks import parse_remark
 from curbsight.parser.grammar.spans import parse_alternate_date_span, parse_weekly_span
 from curbsight.parser.grammar.times import parse_time_range
-from curbsight.parser.grammar.users import parse_exemption, parse_reservation
-from curbsight.parser.grammar.zones import parse_zones
-from curbsight.parser.tokenizer import Token
+from curbsight.parser.grammar.users import parse_exemption, parse_reservation, parse_vehicle_ban
+from curbsight.parser.grammar.zones import parse_neighborhood, parse_zones
+from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import TokenKind
 from curbsight.signs.rule import Side
 
@@ -21,7 +21,6 @@ _KEYWORD_CLAUSES: dict[TokenKind, Clause] = {
     TokenKind.NO_PARKING: Heading.NO_PARKING,
     TokenKind.NO_STOPPING: Heading.NO_STOPPING,
     TokenKind.STREET_CLEANING: Heading.STREET_CLEANING,
-    TokenKind.PAYMENT: Heading.PAYMENT,
     TokenKind.PAYMENT_INSTRUCTION: Heading.PAYMENT_INSTRUCTION,
     TokenKind.PARKING_PERMITTED: Heading.PARKING_PERMITTED,
     TokenKind.TOW_AWAY: Marker.TOW_AWAY,
@@ -43,6 +42,15 @@ def _parse_arrow(cursor: Cursor) -> Arrow | None:
     return Arrow(Side(token.text)) if token else None
 
 
+def _parse_payment(cursor: Cursor) -> Heading | None:
+    """payment = PAYMENT {PARKING} [ONLY]"""
+    if not cursor.accept_kind(TokenKind.PAYMENT):
+        return None
+    cursor.accept_run(TokenKind.PARKING)
+    cursor.accept_suffix("ONLY")
+    return Heading.PAYMENT
+
+
 def _parse_parking_position(cursor: Cursor) -> Marker | None:
     """parking_position = [angle] PARKING_POSITION {PARKING_POSITION | PARKING} [ONLY]"""
     cursor.accept_text("30", "45", "60", "90")
@@ -60,12 +68,17 @@ _PRODUCTIONS: tuple[Callable[[Cursor], Clause | Sequence[Clause] | None], ...] =
     parse_alternate_date_span,
     parse_time_range,
     parse_time_limit,
+    parse_included_days,
+    parse_free_days,
     parse_days,
     parse_days_of_month,
     parse_date_range,
+    _parse_payment,
     _parse_parking_position,
+    parse_neighborhood,
     parse_condition,
     parse_exemption,
+    parse_vehicle_ban,
     parse_reservation,
     parse_zones,
     _parse_keyword,

@@ -2,9 +2,11 @@
 
 from curbsight.parser.clauses import Remark
 from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.grammar.free_text import (
+    accept_free_text,
+)
 from curbsight.parser.grammar.limits import parse_time_limit
-from curbsight.parser.grammar.times import parse_time_range
-from curbsight.parser.tokenizer import Token
+from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import TokenKind
 
 _NOTICE_KINDS = (
@@ -39,11 +41,11 @@ def parse_measurement(cursor: Cursor) -> Token | None:
 def _parse_notice(cursor: Cursor) -> Token | None:
     """notice = REMARK {number or word on the same line}"""
     remark = cursor.accept_kind(TokenKind.REMARK)
-    while remark and not cursor.can_parse(parse_time_range, parse_time_limit):
-        if not cursor.accept_token(
-            lambda token: token.kind in _NOTICE_KINDS and token.line_index == remark.line_index
-        ):
-            break
+    if remark:
+        accept_free_text(
+            cursor,
+            lambda token: token.kind in _NOTICE_KINDS and token.line_index == remark.line_index,
+        )
     return remark
 
 

@@ -11,9 +11,12 @@ from curbsight.signs.rule import MINUTES_PER_DAY
 
 
 def parse_weekly_span(cursor: Cursor) -> Span | None:
-    """weekly_span = week_minute TO week_minute"""
+    """weekly_span = weekday time TO weekday time | time weekday TO time weekday"""
+    is_day_first = cursor.has_kind(TokenKind.WEEKDAY)
     start = _parse_week_minute(cursor)
     if start is None or not cursor.accept_kind(TokenKind.DASH, TokenKind.TO):
+        return None
+    if cursor.has_kind(TokenKind.WEEKDAY) != is_day_first:
         return None
     end = _parse_week_minute(cursor)
     if end is None:

@@ -1,10 +1,11 @@
 """Times of day: 8AM-6PM, 7-9A, 10:30 TO NOON, 7.30-18.30, 730-4."""
 
+import re
 from dataclasses import dataclass
 from itertools import product
 
 from curbsight.parser.clauses import ANY_TIME, TimeRange
-from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.grammar.cursor import Cursor, format_tokens
 from curbsight.parser.vocabulary import TokenKind
 from curbsight.parser.windows import measure_duration
 from curbsight.signs.rule import MINUTES_PER_DAY, MINUTES_PER_HOUR
@@ -14,6 +15,9 @@ _NOON = 12 * MINUTES_PER_HOUR
 _POSTED_MINUTES = {*range(0, MINUTES_PER_HOUR, 5), 1, 29, 59}
 # Without AM or PM, a start from 7 o'clock is in the morning. "4-6" may be either.
 _EARLIEST_IMPLIED_MORNING = 7 * MINUTES_PER_HOUR
+_BARE_RANGE_PATTERN = re.compile(r"\d\d?-\d\d?")
+_DAY_KINDS = (TokenKind.WEEKDAY, TokenKind.EVERY_DAY, TokenKind.WORKWEEK, TokenKind.SCHOOL_DAYS)
+_TIME_WORD_KINDS = (TokenKind.MERIDIEM, TokenKind.NOON, TokenKind.MIDNIGHT)
 
 
 @dataclass(frozen=True)
@@ -28,23 +32,19 @@ class ClockTime:
 
 
 def parse_time_range(cursor: Cursor) -> TimeRange | None:
-    """time_range = ANY_TIME | "24" HOUR | time [TO] time | "BETWEEN" time "&" time"""
-    if cursor.accept_kind(TokenKind.ANY_TIME) or cursor.try_parse(_parse_24_hours):
+    """time_range = (ANY_TIME | "24" HOUR | linked_times | adjacent_times) [ONLY]"""
+    if cursor.accept_kind(TokenKind.ANY_TIME):
         return ANY_TIME
-    is_between = cursor.accept_text("BETWEEN")
-    start = parse_time(cursor)
-    has_separator = cursor.accept_run(TokenKind.DASH, TokenKind.TO) or (
-        is_between and cursor.accept_text("&")
+    time_range = (
+        cursor.try_parse(_parse_24_hours)
+        or cursor.try_parse(_parse_linked_times)
+        or cursor.try_parse(_parse_adjacent_times)
     )
-    if start is None or (end := parse_time(cursor)) is None:
+    # In "2P - 8AM-6PM" the second time starts the range, and 2P is a limit.
+    if time_range is None or cursor.can_parse(_parse_range_end):
         return None
-    # OCR often loses the dash, but only two complete times are a range without one.
-    if not has_separator and not (start.has_meridiem and end.has_meridiem):
-        return None
-    # In "2P 8AM-6PM" the second time starts the range, and 2P is a limit.
-    if cursor.can_parse(_parse_range_end):
-        return None
-    return _resolve_range(start, end)
+    cursor.accept_suffix("ONLY")
+    return time_range
 
 
 def parse_time(cursor: Cursor) -> ClockTime | None:
@@ -65,9 +65,38 @@ def parse_time(cursor: Cursor) -> ClockTime | None:
     return ClockTime((minute, (minute + _NOON) % MINUTES_PER_DAY))
 
 
-def _parse_24_hours(cursor: Cursor) -> bool | None:
+def _parse_24_hours(cursor: Cursor) -> TimeRange | None:
     is_match = cursor.accept_text("24") and cursor.accept_kind(TokenKind.HOUR)
-    return True if is_match and not cursor.has_kind(TokenKind.LIMIT, TokenKind.PARKING) else None
+    is_limit = cursor.has_kind(TokenKind.LIMIT, TokenKind.PARKING)
+    return ANY_TIME if is_match and not is_limit else None
+
+
+def _parse_linked_times(cursor: Cursor) -> TimeRange | None:
+    """linked_times = time TO time | "BETWEEN" time "&" time"""
+    start_index = cursor.index
+    is_after_days = cursor.has_kind(*_DAY_KINDS, offset=-1)
+    link_kind = TokenKind.AND if cursor.accept_text("BETWEEN") else TokenKind.TO
+    start = parse_time(cursor)
+    if start is None or not cursor.accept_run(TokenKind.DASH, link_kind):
+        return None
+    if (end := parse_time(cursor)) is None:
+        return None
+    # Away from any day, 7-1 is more likely a part number than a range of hours.
+    is_bare = _BARE_RANGE_PATTERN.fullmatch(format_tokens(cursor.get_tokens_since(start_index)))
+    if is_bare and not is_after_days and not cursor.has_kind(*_DAY_KINDS, TokenKind.EXCEPT):
+        return None
+    return _resolve_range(start, end)
+
+
+def _parse_adjacent_times(cursor: Cursor) -> TimeRange | None:
+    """OCR often loses the dash, but only two times that are written in full are a range."""
+    times = []
+    for _ in range(2):
+        time = parse_time(cursor)
+        if time is None or not cursor.has_kind(*_TIME_WORD_KINDS, offset=-1):
+            return None
+        times.append(time)
+    return _resolve_range(*times)
 
 
 def _parse_range_end(cursor: Cursor) -> ClockTime | None:

@@ -2,21 +2,24 @@
 
 from dataclasses import dataclass
 
-from curbsight.parser.clauses import Clause, Exemption, Heading, PermitExemption, Zone
+from curbsight.parser.clauses import Clause, Condition, Exemption, Heading, PermitExemption, Zone
+from curbsight.parser.grammar.conditions import parse_condition
 from curbsight.parser.grammar.cursor import Cursor, format_tokens
-from curbsight.parser.grammar.days import parse_days
-from curbsight.parser.grammar.times import parse_time_range
+from curbsight.parser.grammar.free_text import (
+    MAX_FREE_TEXT_LENGTH,
+    is_at_quantity,
+)
 from curbsight.parser.grammar.zones import parse_zones
-from curbsight.parser.tokenizer import Token
+from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import TokenKind
 
 _LOADING_KINDS = (TokenKind.LOADING, TokenKind.GOODS_VEHICLE)
 _CLASS_KINDS = (*_LOADING_KINDS, TokenKind.USER_CLASS)
 _WORD_KINDS = (*_CLASS_KINDS, TokenKind.PERMIT, TokenKind.FILLER, TokenKind.UNKNOWN)
 _CONNECTIVE_KINDS = (TokenKind.AND, TokenKind.OR, TokenKind.DASH)
+# A class of users needs no ONLY directly after these: 4 HOUR EV CHARGING, PARKING FOR STAFF.
+_HEADING_END_KINDS = (TokenKind.HOUR, TokenKind.MINUTE, TokenKind.PARKING)
 _SPACE_KINDS = (TokenKind.ZONE, TokenKind.SPACE, TokenKind.PARKING)
-# Bounds the lookahead from each token. The longest real descriptions have about 12 words.
-_MAX_GROUP_LENGTH = 16
 
 
 @dataclass(frozen=True)
@@ -34,20 +37,23 @@ class _UserGroup:
 
 
 def parse_exemption(cursor: Cursor) -> list[Clause] | None:
-    """exemption = EXCEPT group [ONLY] | group EXCEPTED"""
+    """exemption = EXCEPT (group | condition) | group EXCEPTED"""
     has_except = cursor.accept_kind(TokenKind.EXCEPT)
+    if has_except and (condition := cursor.try_parse(parse_condition)):
+        return [Exemption(f"Except {condition.text.lower()}")]
     group = _parse_group(cursor)
     if not group.tokens or not (cursor.accept_kind(TokenKind.EXCEPTED) or has_except):
         return None
     if group.is_permit_holders:
         cursor.accept_text("ONLY")
         return [PermitExemption(), *group.zones]
-    exemption = Exemption(f"Except {format_tokens(group.tokens)}", group.has_kind(*_LOADING_KINDS))
-    return [exemption]
+    text = f"Except {format_tokens(group.tokens)}"
+    return [Exemption(text, is_for_loading=group.has_kind(*_LOADING_KINDS))]
 
 
 def parse_reservation(cursor: Cursor) -> list[Clause] | None:
     """reservation = [RESERVED [PARKING]] group {ZONE | SPACE | PARKING} [ONLY]"""
+    follows_heading = cursor.has_kind(*_HEADING_END_KINDS, offset=-1)
     has_reserved = cursor.accept_run(TokenKind.RESERVED)
     if has_reserved:
         cursor.accept_kind(TokenKind.PARKING)
@@ -55,25 +61,39 @@ def parse_reservation(cursor: Cursor) -> list[Clause] | None:
     has_space = cursor.accept_run(*_SPACE_KINDS) or group.has_kind(TokenKind.ZONE)
     has_only = cursor.accept_kind(TokenKind.ONLY)
     if group.has_kind(TokenKind.PERMIT) and group.is_permit_holders:
-        if has_only or has_reserved:
+        if has_only or has_reserved or (has_space and not group.zones):
             return [Heading.PERMIT_ONLY, *group.zones]
-        is_alternative = group.has_kind(TokenKind.OR)
-        return [PermitExemption(is_explicit=is_alternative), *group.zones]
-    is_exclusive = has_reserved or has_space or has_only
+        return [PermitExemption(is_explicit=group.has_kind(TokenKind.OR)), *group.zones]
+    is_exclusive = follows_heading or has_reserved or has_space or has_only
     if group.has_kind(TokenKind.LOADING) or (group.has_kind(*_LOADING_KINDS) and is_exclusive):
         return [Heading.LOADING]
     if has_reserved or (group.has_kind(TokenKind.USER_CLASS) and is_exclusive):
         return [Heading.RESERVED]
-    return [Heading.RESERVED_FOR_UNKNOWN] if has_only else None
+    if not has_only:
+        return None
+    is_about_parking = has_space or any(
+        token.text in ("VEHICLE", "PLATE") for token in group.tokens
+    )
+    return [Heading.RESERVED if is_about_parking else Heading.RESERVED_FOR_UNKNOWN]
+
+
+def parse_vehicle_ban(cursor: Cursor) -> list[Clause] | None:
+    """vehicle_ban = "NO" group PARKING, as in NO TRUCK PARKING"""
+    if not cursor.accept_text("NO"):
+        return None
+    group = _parse_group(cursor)
+    if not group.has_kind(*_CLASS_KINDS) or not cursor.accept_kind(TokenKind.PARKING):
+        return None
+    if cursor.has_kind(TokenKind.ONLY, *_SPACE_KINDS, *_CLASS_KINDS):
+        return None
+    return [Heading.NO_PARKING, Condition(f"For {format_tokens(group.tokens)} parking")]
 
 
 def _parse_group(cursor: Cursor) -> _UserGroup:
     """group = {zones | word | connective}"""
     start_index = cursor.index
     zones: list[Zone] = []
-    while cursor.index - start_index < _MAX_GROUP_LENGTH:
-        if cursor.can_parse(parse_days, parse_time_range):
-            break
+    while cursor.index - start_index < MAX_FREE_TEXT_LENGTH and not is_at_quantity(cursor):
         if named_zones := cursor.try_parse(parse_zones):
             zones += named_zones
         elif not cursor.accept_kind(*_WORD_KINDS, *_CONNECTIVE_KINDS):

@@ -1,12 +1,11 @@
 """Permit zone names: ZONE 14, AREA B2, DISTRICT NO. 34, AREA F OR N, PERMIT S."""
 
 from curbsight.parser.clauses import Zone
-from curbsight.parser.grammar.cursor import Cursor
-from curbsight.parser.grammar.dates import parse_date_range
-from curbsight.parser.grammar.days import parse_days
-from curbsight.parser.grammar.limits import parse_time_limit
-from curbsight.parser.grammar.times import parse_time_range
-from curbsight.parser.tokenizer import Token
+from curbsight.parser.grammar.cursor import Cursor, format_tokens
+from curbsight.parser.grammar.free_text import (
+    is_at_quantity,
+)
+from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import TokenKind
 
 # A longer unknown word is more likely other text than a zone's name.
@@ -20,6 +19,19 @@ def parse_zones(cursor: Cursor) -> list[Zone] | None:
         return _parse_names(cursor)
     zones = _parse_names(cursor)
     return zones if cursor.has_kind(TokenKind.PERMIT) else None
+
+
+def parse_neighborhood(cursor: Cursor) -> Zone | None:
+    """A permit sign that numbers no zone names its neighborhood on the first line."""
+    if not all(token.kind is TokenKind.TOW_AWAY for token in cursor.get_tokens_since(0)):
+        return None
+    kinds = {token.kind for token in cursor.tokens}
+    if TokenKind.PERMIT not in kinds or TokenKind.ZONE in kinds:
+        return None
+    line = cursor.accept_line()
+    if {token.kind for token in line} - {TokenKind.FILLER} != {TokenKind.UNKNOWN}:
+        return None
+    return Zone(format_tokens(line).title())
 
 
 def _parse_names(cursor: Cursor) -> list[Zone] | None:
@@ -37,7 +49,7 @@ def _parse_next_name(cursor: Cursor) -> Zone | None:
 
 
 def _parse_name(cursor: Cursor) -> Zone | None:
-    if cursor.can_parse(parse_time_range, parse_time_limit, parse_days, parse_date_range):
+    if is_at_quantity(cursor):
         return None
     if (first_part := cursor.accept_token(_is_name_part)) is None:
         return None
@@ -50,4 +62,4 @@ def _parse_name(cursor: Cursor) -> Zone | None:
 def _is_name_part(token: Token) -> bool:
     is_letter = len(token.text) == 1 and token.text.isalpha()
     is_short_word = token.kind is TokenKind.UNKNOWN and len(token.text) <= _MAX_NAME_LETTERS
-    return is_letter or is_short_word or token.text.isdigit()
+    return is_letter or is_short_word or token.text.isdigit() or token.kind is TokenKind.COLOR

@@ -1,0 +1,38 @@
+"""Detects rules that no city would post on one pole, and that therefore show a misreading."""
+
+from collections.abc import Sequence
+from itertools import product
+
+from curbsight.parser.clauses import Arrow, Condition
+from curbsight.parser.regulation import Regulation
+from curbsight.parser.schedule import build_windows
+from curbsight.parser.sign import Sign
+from curbsight.parser.windows import Window
+from curbsight.signs.rule import RuleKind, Side
+
+
+def has_conflict(signs: Sequence[Sign]) -> bool:
+    regulations = [
+        regulation for sign in signs for regulation in sign.regulations if regulation.kind
+    ]
+    if all(regulation.applies_at_other_times for regulation in regulations):
+        return True
+    permanent_bans = filter(_is_permanent_ban, regulations)
+    return any(_is_overridden(other, ban) for ban, other in product(permanent_bans, regulations))
+
+
+def _is_permanent_ban(regulation: Regulation) -> bool:
+    return (
+        regulation.is_prohibition
+        and regulation.kind is not RuleKind.PERMIT
+        and not regulation.applies_at_other_times
+        and not regulation.get_clauses(Condition)
+        and build_windows(regulation) == (Window(),)
+    )
+
+
+def _is_overridden(regulation: Regulation, ban: Regulation) -> bool:
+    """Return whether `ban` makes `regulation` pointless, so that its hours or arrow were missed."""
+    if regulation.is_prohibition:
+        return not ban.get_clauses(Arrow) and regulation.side is not Side.BOTH
+    return ban.side in (Side.BOTH, regulation.side)

@@ -1,0 +1,42 @@
+"""Extends a permit exemption to the ban that forms a pair with a time limit."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import pairwise
+
+from curbsight.parser.clauses import Arrow, Heading, PermitExemption, Zone
+from curbsight.parser.regulation import Regulation
+from curbsight.parser.schedule import build_windows
+from curbsight.parser.sign import Sign
+from curbsight.parser.windows import invert_windows
+
+
+def share_permit_exemptions(signs: Sequence[Sign]) -> list[Sign]:
+    """Return `signs` with each paired ban exempting the same permits as its limit.
+
+    Permit districts post NO PARKING 6PM-8AM above 2 HOUR PARKING 8AM-6PM, and one PERMITS EXEMPT
+    below both. Any other ban on the pole still applies to permit holders.
+    """
+    regulations = [regulation for sign in signs for regulation in sign.regulations]
+    exempted_bans = {
+        ban: ban.add_clauses(PermitExemption(), *limit.get_clauses(Zone))
+        for ban, limit in pairwise(regulations)
+        if _is_pair(ban, limit)
+    }
+    return [
+        replace(sign, regulations=tuple(exempted_bans.get(item, item) for item in sign.regulations))
+        for sign in signs
+    ]
+
+
+def _is_pair(ban: Regulation, limit: Regulation) -> bool:
+    if set(ban.headings) != {Heading.NO_PARKING} or ban.get_clauses(Arrow) != limit.get_clauses(
+        Arrow
+    ):
+        return False
+    if not limit.max_minutes or not limit.has_clause(PermitExemption()):
+        return False
+    if ban.is_excepted_by_next:
+        return True
+    unlimited_windows = invert_windows(build_windows(limit))
+    return invert_windows(build_windows(ban)) == invert_windows(unlimited_windows)

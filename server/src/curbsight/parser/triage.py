@@ -1,0 +1,50 @@
+"""Sorts signs into those that give rules, those that are unread and those about something else."""
+
+from curbsight.parser.clauses import Heading, Marker, ScheduleClause
+from curbsight.parser.doubts import is_stray_keyword
+from curbsight.parser.sign import Sign
+from curbsight.parser.vocabulary import TokenKind
+
+_PARKING_KINDS = {
+    TokenKind.NO_PARKING,
+    TokenKind.NO_STOPPING,
+    TokenKind.PARKING,
+    TokenKind.TOW_AWAY,
+    TokenKind.PERMIT,
+    TokenKind.LIMIT,
+    TokenKind.ONLY,
+    TokenKind.ZONE,
+    TokenKind.SPACE,
+}
+_INCOMPLETE_CLAUSES = (
+    Marker.PARKING,
+    Marker.EXCEPT,
+    Marker.OTHER_TIMES,
+    Heading.RESERVED_FOR_UNKNOWN,
+)
+
+
+def is_parking_sign(sign: Sign) -> bool:
+    """Return whether `sign` states a rule, unlike 1 HOUR PHOTO or DRY CLEANING."""
+    kinds = {token.kind for token in sign.tokens}
+    has_unknown_word = any(token.kind is TokenKind.UNKNOWN for token in sign.unexplained_tokens)
+    has_evidence = bool(kinds & _PARKING_KINDS) or _has_schedule(sign) or not has_unknown_word
+    return has_evidence and any(regulation.kind for regulation in sign.regulations)
+
+
+def is_unread_sign(sign: Sign) -> bool:
+    """Return whether `sign` may restrict parking in a way that its rules do not show."""
+    if Marker.OTHER_SIGN in sign.clauses and not is_parking_sign(sign):
+        return False
+    if sign.panel.is_cut_off or not sign.tokens:
+        return True
+    return not is_parking_sign(sign) and (
+        _has_schedule(sign)
+        or any(regulation.kind for regulation in sign.regulations)
+        or any(clause in _INCOMPLETE_CLAUSES for clause in sign.clauses)
+        or any(map(is_stray_keyword, sign.unexplained_tokens))
+    )
+
+
+def _has_schedule(sign: Sign) -> bool:
+    return any(isinstance(clause, ScheduleClause) for clause in sign.clauses)
