@@ -5,6 +5,7 @@ from typing import TypeVar
 
 from curbsight.parser.clauses import (
     ANY_TIME,
+    Arrow,
     Clause,
     Condition,
     Exemption,
@@ -15,7 +16,7 @@ from curbsight.parser.clauses import (
     ScheduleClause,
     TimeLimit,
 )
-from curbsight.signs.rule import RuleKind
+from curbsight.signs.rule import RuleKind, Side
 
 ClauseType = TypeVar("ClauseType")
 
