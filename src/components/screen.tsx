@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +24,7 @@ export function Screen({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   // The tab bar already covers the bottom inset.
-  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const bottomInset = use(TabBarLayoutContext) === undefined ? insets.bottom : 0;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>

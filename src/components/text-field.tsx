@@ -19,7 +19,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 }
 
 export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -30,7 +30,6 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
       </AppText>
       <TextInput
         aria-label={label}
-        keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onBlur={() => setIsFocused(false)}
         onFocus={() => setIsFocused(true)}

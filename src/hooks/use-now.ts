@@ -12,16 +12,26 @@ export function useNow(intervalMs: number = MINUTE_MS): Date {
   const [now, setNow] = useState(() => clock.getNow());
 
   useEffect(() => {
-    const delayMs = intervalMs - (now.getTime() % intervalMs);
-    const timer = setTimeout(() => setNow(new Date(clock.getNow())), delayMs);
-    return () => clearTimeout(timer);
-  }, [clock, intervalMs, now]);
+    let timer: ReturnType<typeof setTimeout>;
 
-  // Timers are suspended while the app is in the background.
-  useEffect(
-    () => lifecycle.subscribeToForeground(() => setNow(clock.getNow())),
-    [clock, lifecycle],
-  );
+    function scheduleTick(): void {
+      timer = setTimeout(updateNow, intervalMs - (clock.getNow().getTime() % intervalMs));
+    }
+
+    function updateNow(): void {
+      clearTimeout(timer);
+      setNow(clock.getNow());
+      scheduleTick();
+    }
+
+    scheduleTick();
+    // Timers are suspended while the app is in the background.
+    const unsubscribe = lifecycle.subscribeToForeground(updateNow);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [clock, intervalMs, lifecycle]);
 
   return now;
 }

@@ -49,6 +49,7 @@ function createTabOptions(
 ): BottomTabNavigationOptions {
   return {
     title,
+    tabBarButtonTestID: `${title} tab`,
     tabBarIcon: ({ focused }) => (
       <Icon color={focused ? 'accent' : 'neutral'} name={focused ? focusedIcon : icon} size={24} />
     ),

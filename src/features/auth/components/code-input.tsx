@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { type Palette, Radius, Size, Spacing } from '@/constants/design';
-import { useStyles, useTheme } from '@/hooks/use-theme';
+import { useStyles } from '@/hooks/use-theme';
 
 export const CODE_LENGTH = 6;
 
@@ -19,7 +19,6 @@ interface CodeInputProps {
 
 /** One invisible input covers the cells, so that autofill, paste and screen readers work. */
 export function CodeInput({ code, isInvalid, onChangeDigits }: CodeInputProps): ReactElement {
-  const { scheme } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -46,7 +45,6 @@ export function CodeInput({ code, isInvalid, onChangeDigits }: CodeInputProps): 
         autoFocus
         caretHidden
         inputMode="numeric"
-        keyboardAppearance={scheme}
         onBlur={() => setIsFocused(false)}
         onChangeText={(text) => onChangeDigits(text.replace(/\D/g, ''))}
         onFocus={() => setIsFocused(true)}

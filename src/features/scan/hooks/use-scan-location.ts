@@ -1,53 +1,27 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
 import { usePermission } from '@/hooks/use-permission';
 import type { ScanLocation } from '@/lib/location';
-import { runWithTimeout } from '@/lib/timeout';
-import { type Coordinates, useServices } from '@/services';
+import { useServices } from '@/services';
 
-/** The longest that the position and the address together may delay an upload. */
-const LOCATION_TIMEOUT_MS = 2500;
-
-/**
- * Watches the position while the user aims, so that a fix is usually ready at the shutter press.
- * Returns a function that resolves with whatever is known within `LOCATION_TIMEOUT_MS`.
- */
+/** Returns a function that locates a scan. The location service limits how long that can take. */
 export function useScanLocation(isAiming: boolean): () => Promise<ScanLocation> {
-  const { lifecycle, location } = useServices();
+  const { location } = useServices();
   const isGranted = usePermission('location').status === 'granted';
-  const latestPosition = useRef<Coordinates | null>(null);
 
+  // The watch keeps the GPS receiver running, so that a recent fix exists at the shutter press.
   useEffect(() => {
-    if (!isAiming || !isGranted) {
-      return;
+    if (isAiming && isGranted) {
+      return location.watchPosition(() => undefined);
     }
-    // The user may have driven elsewhere since the last update.
-    const clearPosition = (): void => {
-      latestPosition.current = null;
-    };
-    const unsubscribeFromForeground = lifecycle.subscribeToForeground(clearPosition);
-    const stopWatching = location.watchPosition((position) => {
-      latestPosition.current = position;
-    });
-    return () => {
-      unsubscribeFromForeground();
-      stopWatching();
-      clearPosition();
-    };
-  }, [isAiming, isGranted, lifecycle, location]);
+  }, [isAiming, isGranted, location]);
 
-  async function findLocation(signal: AbortSignal): Promise<ScanLocation> {
-    const timeout = new Promise<null>((resolve) =>
-      signal.addEventListener('abort', () => resolve(null)),
-    );
-    const position =
-      latestPosition.current ?? (await Promise.race([location.getPosition(), timeout]));
+  return async function getLocation() {
+    const position = await location.getPosition();
     if (position === null) {
       return {};
     }
-    const address = await Promise.race([location.getAddress(position), timeout]);
+    const address = await location.getAddress(position);
     return { lat: position.latitude, lng: position.longitude, address };
-  }
-
-  return () => runWithTimeout(LOCATION_TIMEOUT_MS, findLocation);
+  };
 }

@@ -22,7 +22,7 @@ export function useSendScan(): (scanId: string) => Promise<void> {
   const showToast = useShowToast();
   const store = usePendingScanStore();
   const removePendingScan = useRemovePendingScan();
-  const { crashReporter, photoFiles } = useServices();
+  const { clock, crashReporter, photoFiles } = useServices();
 
   function classifyError(error: unknown): UploadFailure {
     if (error instanceof ApiError) {
@@ -49,7 +49,7 @@ export function useSendScan(): (scanId: string) => Promise<void> {
     try {
       const scan = await uploadScan(api, photoFiles, pendingScan.metadata, cancellation.signal);
       queryClient.setQueryData(queryKeys.scan(scanId), scan);
-      presentResult(scan, showToast);
+      presentResult(scan, clock.getNow(), showToast);
       removePendingScan(scanId);
     } catch (error) {
       const failure = classifyError(error);

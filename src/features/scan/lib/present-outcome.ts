@@ -8,7 +8,7 @@ import { UPLOAD_FAILURES, type UploadFailure } from '@/features/scan/lib/upload-
 import { navigationRef } from '@/navigation/navigation-ref';
 import type { RootStackParamList } from '@/navigation/routes';
 
-export function presentResult(scan: ScanDetail, showToast: ShowToast): void {
+export function presentResult(scan: ScanDetail, now: Date, showToast: ShowToast): void {
   const destination: ['Verdict', RootStackParamList['Verdict']] | ['Retake', undefined] =
     scan.verdict ? ['Verdict', { scanId: scan.id, isReadOnly: false }] : ['Retake', undefined];
   const [routeName, params] = destination;
@@ -19,7 +19,7 @@ export function presentResult(scan: ScanDetail, showToast: ShowToast): void {
     return;
   }
   showToast({
-    ...summarizeResult(scan),
+    ...summarizeResult(scan, now),
     action: {
       label: 'View',
       onPress: () => navigationRef.dispatch(StackActions.push(routeName, params)),
@@ -42,12 +42,15 @@ export function presentFailure(scanId: string, failure: UploadFailure, showToast
   }
 }
 
-function summarizeResult(scan: ScanDetail): Toast {
+function summarizeResult(scan: ScanDetail, now: Date): Toast {
   if (scan.verdict === null) {
     return { message: 'We couldn’t read your pending scan', tone: 'warning' };
   }
   const subject = scan.address ?? 'Your pending scan';
-  // An uncertain verdict is never shown without its warning.
+  // The verdict is for the time of the photo, which can be long past.
+  if (scan.parkUntil !== null && new Date(scan.parkUntil) <= now) {
+    return { message: `${subject}: parking time has run out`, tone: 'danger' };
+  }
   if (scan.isLowConfidence) {
     return { message: `${subject}: Sign unclear — check it yourself`, tone: 'warning' };
   }
