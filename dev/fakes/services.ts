@@ -37,6 +37,7 @@ export function createFakeServices(device: FakeDevice, transport: ApiTransport):
           }
         }),
       hideSplashScreen: () => device.setState({ isSplashScreenVisible: false }),
+      setColorScheme: () => undefined,
     },
     links: createFakeLinks(device),
     locale: {

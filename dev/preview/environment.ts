@@ -1,4 +1,5 @@
-import type { RemoteImages, Services } from '@/services';
+import { saveSession } from '@/features/auth/session-store';
+import type { ApiTransport, RemoteImages, Services } from '@/services';
 import { createApiTransport } from '@/services/device/api-transport';
 import { locale } from '@/services/device/locale';
 import { remoteImages } from '@/services/device/remote-images';
@@ -29,28 +30,40 @@ function createInMemoryImages(api: InMemoryApi): RemoteImages {
   };
 }
 
-/** `apiParameter` is `memory`, a server's URL, or null for the development server. */
-export function createPreviewEnvironment(apiParameter: string | null): PreviewEnvironment {
-  const device = createFakeDevice({ cameraPhotoUri: SAMPLES[0].uri });
-  const inMemoryApi = apiParameter === 'memory' ? new InMemoryApi(device) : null;
-  if (inMemoryApi) {
-    device.setNow(CANNED_SCAN_TIME);
-    device.setState({ token: inMemoryApi.createSession(inMemoryApi.getAccount()) });
-  } else {
-    persistDevice(device);
-    device.setState({ timeZone: locale.getTimeZone() });
-  }
-  const transport =
-    inMemoryApi ?? createApiTransport(apiParameter ?? getServerUrl(window.location.hostname));
-
+function createBrowserServices(device: FakeDevice, transport: ApiTransport): Services {
   return {
-    device,
-    inMemoryApi,
-    services: {
-      ...createFakeServices(device, transport),
-      crashReporter: { reportError: console.error },
-      photoFiles: createBrowserPhotoFiles(device),
-      remoteImages: inMemoryApi ? createInMemoryImages(inMemoryApi) : remoteImages,
-    },
+    ...createFakeServices(device, transport),
+    crashReporter: { reportError: console.error },
+    photoFiles: createBrowserPhotoFiles(device),
   };
+}
+
+async function createInMemoryEnvironment(device: FakeDevice): Promise<PreviewEnvironment> {
+  device.setNow(CANNED_SCAN_TIME);
+  const api = new InMemoryApi(device);
+  const account = api.getAccount();
+  const services = {
+    ...createBrowserServices(device, api),
+    remoteImages: createInMemoryImages(api),
+  };
+  await saveSession(services, { token: api.createSession(account), email: account.email });
+  return { device, inMemoryApi: api, services };
+}
+
+function createServerEnvironment(device: FakeDevice, serverUrl: string): PreviewEnvironment {
+  persistDevice(device);
+  device.setState({ timeZone: locale.getTimeZone() });
+  const services = {
+    ...createBrowserServices(device, createApiTransport(serverUrl)),
+    remoteImages,
+  };
+  return { device, inMemoryApi: null, services };
+}
+
+/** `api` is `memory`, a server's URL, or null for the development server. */
+export async function createPreviewEnvironment(api: string | null): Promise<PreviewEnvironment> {
+  const device = createFakeDevice({ cameraPhotoUri: SAMPLES[0].uri });
+  return api === 'memory'
+    ? createInMemoryEnvironment(device)
+    : createServerEnvironment(device, api ?? getServerUrl(window.location.hostname));
 }

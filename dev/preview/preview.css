@@ -1,3 +1,7 @@
+:root {
+  --font-family: -apple-system, 'Segoe UI', Roboto, sans-serif;
+}
+
 .desktop {
   display: flex;
   flex: 1;
@@ -34,7 +38,7 @@
 .controls {
   padding: 8px 16px 16px;
   color: #f7f8f8;
-  font: 13px system-ui;
+  font: 13px var(--font-family);
   accent-color: #828fff;
 }
 
@@ -122,9 +126,20 @@
   gap: 5px;
   padding: 0 28px 0 36px;
   color: white;
-  font: 600 15px system-ui;
+  font: 600 15px var(--font-family);
   /* Dark on the light theme, and light on the dark theme. */
   mix-blend-mode: difference;
+}
+
+/* Pure black or white, also over the camera's colors. */
+@supports (-webkit-mask-clip: text) {
+  .status-bar {
+    backdrop-filter: grayscale(1) invert(1) contrast(100);
+    mask-image: linear-gradient(black, black);
+    -webkit-mask-clip: text;
+    -webkit-text-fill-color: transparent;
+    mix-blend-mode: normal;
+  }
 }
 
 .status-bar time {
@@ -138,7 +153,7 @@
   border-radius: 14px;
   background: black;
   color: #8a8f98;
-  font: 11px system-ui;
+  font: 11px var(--font-family);
   cursor: pointer;
 }
 
@@ -158,7 +173,7 @@
   background: #34343a;
   box-shadow: 0 8px 24px rgb(0 0 0 / 35%);
   color: white;
-  font: 15px system-ui;
+  font: 15px var(--font-family);
   text-align: left;
   cursor: pointer;
 }

@@ -20,6 +20,8 @@ export interface Lifecycle {
   /** Calls `listener` each time the app returns to the foreground, but not at launch. */
   subscribeToForeground(listener: () => void): Unsubscribe;
   hideSplashScreen(): void;
+  /** Applies the in-app preference to system views, such as the keyboard and the navigation bar. */
+  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
 }
 
 /** Each method leaves the app, and rejects if no other app can handle the link. */

@@ -1,5 +1,5 @@
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 
 import type { Lifecycle } from '../system';
 
@@ -16,5 +16,7 @@ export function createLifecycle(): Lifecycle {
       return () => subscription.remove();
     },
     hideSplashScreen: SplashScreen.hide,
+    setColorScheme: (colorScheme) =>
+      Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme),
   };
 }
