@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
-from curbsight.parser.clauses import Arrow, Heading, PermitExemption, Zone
+from curbsight.parser.clauses import Arrow, Heading, Marker, PermitExemption, Zone
 from curbsight.parser.regulation import Regulation
 from curbsight.parser.schedule import build_windows
 from curbsight.parser.sign import Sign
@@ -36,7 +36,7 @@ def _is_pair(ban: Regulation, limit: Regulation) -> bool:
         return False
     if not limit.max_minutes or not limit.has_clause(PermitExemption()):
         return False
-    if ban.is_excepted_by_next:
+    if ban.applies_at_other_times and ban.has_clause(Marker.EXCEPT):
         return True
     unlimited_windows = invert_windows(build_windows(limit))
     return invert_windows(build_windows(ban)) == invert_windows(unlimited_windows)

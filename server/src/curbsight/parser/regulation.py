@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from typing import TypeVar
 
 from curbsight.parser.clauses import (
-    ANY_TIME,
     Arrow,
     Clause,
     Condition,
@@ -60,13 +59,8 @@ class Regulation:
         return sides.pop() if len(sides) == 1 else Side.BOTH
 
     @property
-    def is_excepted_by_next(self) -> bool:
-        """Whether it reads NO PARKING ANY TIME EXCEPT, with another regulation to follow."""
-        return self.clauses[-1:] == (Marker.EXCEPT,) and set(self.schedule) <= {ANY_TIME}
-
-    @property
     def applies_at_other_times(self) -> bool:
-        return self.has_clause(Marker.OTHER_TIMES) or self.is_excepted_by_next
+        return self.has_clause(Marker.OTHER_TIMES)
 
     @property
     def prohibitions(self) -> set[Heading]:

@@ -4,6 +4,7 @@ from collections.abc import Iterable, Sequence
 from itertools import dropwhile, takewhile
 
 from curbsight.parser.clauses import (
+    ANY_TIME,
     Arrow,
     Clause,
     Condition,
@@ -20,11 +21,19 @@ def split_regulations(clauses: Sequence[Clause]) -> tuple[Regulation, ...]:
     regulations = [Regulation()]
     for index, clause in enumerate(clauses):
         if _starts_regulation(clause, regulations[-1], clauses[index + 1 :]):
+            if _is_exception_to(clause, regulations[-1]):
+                regulations[-1] = regulations[-1].add_clauses(Marker.OTHER_TIMES)
             # A condition with hours of its own repeats no heading.
             inherited = regulations[-1].headings if isinstance(clause, Condition) else []
             regulations.append(Regulation(tuple(inherited[:1])))
         regulations[-1] = regulations[-1].add_clauses(clause)
     return tuple(regulations)
+
+
+def _is_exception_to(clause: Clause, ban: Regulation) -> bool:
+    """Detect NO PARKING ANY TIME EXCEPT 2 HOUR PARKING, which bans only the other times."""
+    ends_with_except = ban.clauses[-1] is Marker.EXCEPT and set(ban.schedule) <= {ANY_TIME}
+    return ends_with_except and isinstance(clause, TimeLimit)
 
 
 def _starts_regulation(clause: Clause, current: Regulation, rest: Sequence[Clause]) -> bool:

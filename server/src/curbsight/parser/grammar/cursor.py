@@ -1,7 +1,7 @@
 """A position in a list of tokens, with backtracking."""
 
 from collections.abc import Callable, Iterable, Sequence
-from typing import TypeVar
+from typing import Any, TypeVar
 
 from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import TokenKind
@@ -18,6 +18,9 @@ class Cursor:
     def __init__(self, tokens: Sequence[Token]) -> None:
         self.tokens = tokens
         self.index = 0
+        # Memoized by production and start index, because lookahead repeats most attempts.
+        self._results: dict[tuple[object, int], Any] = {}
+        self._end_indexes: dict[tuple[object, int], int] = {}
 
     def peek_token(self, offset: int = 0) -> Token | None:
         index = self.index + offset
@@ -64,9 +67,12 @@ class Cursor:
     def try_parse(self, production: Callable[["Cursor"], Result | None]) -> Result | None:
         """Run `production`, and restore the position if it does not match."""
         start_index = self.index
-        result = production(self)
-        if result is None:
-            self.index = start_index
+        key = (production, start_index)
+        if key not in self._results:
+            self._results[key] = production(self)
+            self._end_indexes[key] = start_index if self._results[key] is None else self.index
+        self.index = self._end_indexes[key]
+        result: Result | None = self._results[key]
         return result
 
     def can_parse(self, *productions: Callable[["Cursor"], object]) -> bool:

@@ -98,4 +98,7 @@ def _parse_group(cursor: Cursor) -> _UserGroup:
             zones += named_zones
         elif not cursor.accept_kind(*_WORD_KINDS, *_CONNECTIVE_KINDS):
             break
+    # A final connective belongs to what follows, and shows there that a word was lost.
+    while cursor.index > start_index and cursor.has_kind(TokenKind.AND, TokenKind.DASH, offset=-1):
+        cursor.index -= 1
     return _UserGroup(cursor.get_tokens_since(start_index), zones)
