@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -7,7 +7,10 @@ import { CrashPage } from '@/components/crash-page';
 import { ThemeProvider } from '@/components/theme-provider';
 import { ToastProvider } from '@/components/toast';
 import { SessionProvider, useSessionStore } from '@/features/auth/session-store';
+import { PendingPurchaseProvider } from '@/features/paywall/pending-purchase-store';
+import { ReminderProvider } from '@/features/reminder/reminder-store';
 import { PendingScanProvider } from '@/features/scan/pending-scan-store';
+import { SideProvider } from '@/features/verdict/side-store';
 import { AppearanceProvider } from '@/hooks/use-appearance';
 import { Navigation } from '@/navigation/navigation';
 import { type Services, ServicesProvider } from '@/services';
@@ -23,17 +26,30 @@ export function App({ services }: { services: Services }): ReactElement {
                 FallbackComponent={CrashPage}
                 onError={(error) => services.crashReporter.reportError(error)}
               >
-                <PendingScanProvider>
-                  <SessionProvider>
-                    <SessionScope />
-                  </SessionProvider>
-                </PendingScanProvider>
+                <StoreProviders>
+                  <SessionScope />
+                </StoreProviders>
               </ErrorBoundary>
             </ThemeProvider>
           </AppearanceProvider>
         </services.SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesProvider>
+  );
+}
+
+/** The stores that outlive a session. */
+function StoreProviders({ children }: PropsWithChildren): ReactElement {
+  return (
+    <PendingScanProvider>
+      <PendingPurchaseProvider>
+        <ReminderProvider>
+          <SideProvider>
+            <SessionProvider>{children}</SessionProvider>
+          </SideProvider>
+        </ReminderProvider>
+      </PendingPurchaseProvider>
+    </PendingScanProvider>
   );
 }
 

@@ -12,8 +12,30 @@ export function verifyCode(
   return sendRequest(api, (client) => client.POST('/auth/verify', { body }));
 }
 
+export async function revokeSession(api: ApiConnection): Promise<void> {
+  await sendRequest(api, (client) => client.POST('/auth/sign-out'));
+}
+
 export function getUser(api: ApiConnection): Promise<UserProfile> {
   return sendRequest(api, (client) => client.GET('/me'));
+}
+
+export function updateUser(
+  api: ApiConnection,
+  body: Schemas['ProfileUpdate'],
+): Promise<UserProfile> {
+  return sendRequest(api, (client) => client.PATCH('/me', { body }));
+}
+
+export async function deleteUser(api: ApiConnection): Promise<void> {
+  await sendRequest(api, (client) => client.DELETE('/me'));
+}
+
+export function verifySubscription(
+  api: ApiConnection,
+  body: Schemas['ReceiptRequest'],
+): Promise<UserProfile> {
+  return sendRequest(api, (client) => client.POST('/subscription/verify', { body }));
 }
 
 export function getUsage(api: ApiConnection, timezone: string): Promise<Usage> {
@@ -49,4 +71,22 @@ export function createScan(
 
 export async function deleteScan(api: ApiConnection, id: string): Promise<void> {
   await sendRequest(api, (client) => client.DELETE('/scans/{id}', { params: { path: { id } } }));
+}
+
+export async function putReminder(
+  api: ApiConnection,
+  id: string,
+  body: Schemas['ReminderRequest'],
+): Promise<void> {
+  const params = { path: { id } };
+  await sendRequest(api, (client) => client.PUT('/scans/{id}/reminder', { params, body }));
+}
+
+export async function deleteReminder(api: ApiConnection, id: string): Promise<void> {
+  const params = { path: { id } };
+  await sendRequest(api, (client) => client.DELETE('/scans/{id}/reminder', { params }));
+}
+
+export function getSpot(api: ApiConnection): Promise<Schemas['SpotResponse']> {
+  return sendRequest(api, (client) => client.GET('/spot'));
 }

@@ -5,5 +5,6 @@ export const queryKeys = {
   history: ['history'],
   scans: ['scans'],
   scan: (scanId: string) => ['scans', scanId] as const,
+  plans: ['plans'],
   permissions: ['permissions'],
 } as const;

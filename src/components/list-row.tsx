@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { Badge, type BadgeProps } from '@/components/badge';
 import { Icon, type IconName } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { type ColorName, type Palette, Spacing, type Tone } from '@/constants/design';
@@ -12,6 +13,8 @@ interface ListRowProps {
   tone?: Tone;
   title: string;
   titleColor?: ColorName;
+  /** Rendered beside the title, or below it if both do not fit. */
+  badge?: BadgeProps;
   subtitle?: string;
   /** Defaults to a chevron if the row has `onPress`. */
   trailing?: ReactNode;
@@ -26,6 +29,7 @@ export function ListRow({
   tone,
   title,
   titleColor,
+  badge,
   subtitle,
   trailing,
   onPress,
@@ -37,9 +41,12 @@ export function ListRow({
     <>
       <IconTile name={icon} tone={tone} />
       <View style={styles.text}>
-        <AppText color={titleColor} variant="label">
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText color={titleColor} style={styles.title} variant="label">
+            {title}
+          </AppText>
+          {badge && <Badge {...badge} />}
+        </View>
         {subtitle !== undefined && (
           <AppText color="neutral" variant="caption">
             {subtitle}
@@ -82,4 +89,6 @@ const createStyles = (colors: Palette) =>
     },
     pressed: { backgroundColor: colors.raised },
     text: { flex: 1, gap: 2 },
+    titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: Spacing.xxs },
+    title: { flexGrow: 1, flexShrink: 1 },
   });

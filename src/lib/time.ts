@@ -7,7 +7,9 @@ import moment, { type Moment } from 'moment';
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 
-const DAYS_PER_WEEK = 7;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const DAYS_PER_WEEK = 7;
 
 /** Returns `date` as a timestamp in the phone's UTC offset. */
 export function createTimestamp(date: Date): string {
@@ -18,6 +20,10 @@ export function addMinutes(timestamp: string, minutes: number): string {
   return moment.parseZone(timestamp).add(minutes, 'minutes').format();
 }
 
+export function hasPassed(timestamp: string, now: Date): boolean {
+  return Date.parse(timestamp) <= now.getTime();
+}
+
 /** "17:00" or "5:00 PM". */
 export function formatTime(timestamp: string, uses24HourClock: boolean): string {
   return moment.parseZone(timestamp).format(uses24HourClock ? 'HH:mm' : 'h:mm\u00A0A');
@@ -26,18 +32,24 @@ export function formatTime(timestamp: string, uses24HourClock: boolean): string 
 /** "17:00", "07:59 tomorrow", "07:59 Tue" or "07:59 Tue 19 Jan". */
 export function formatTimeAndDay(timestamp: string, now: Date, uses24HourClock: boolean): string {
   const time = formatTime(timestamp, uses24HourClock);
+  const day = formatRelativeDay(timestamp, now);
+  return day === null ? time : `${time} ${day}`;
+}
+
+/** "tomorrow", "yesterday", "Tue" or "Tue 19 Jan". Returns null for today. */
+export function formatRelativeDay(timestamp: string, now: Date): string | null {
   const instant = moment.parseZone(timestamp);
   const dayOffset = getDayOffset(instant, now);
   if (dayOffset === 0) {
-    return time;
+    return null;
   }
   if (dayOffset === 1) {
-    return `${time} tomorrow`;
+    return 'tomorrow';
   }
   if (dayOffset === -1) {
-    return `${time} yesterday`;
+    return 'yesterday';
   }
-  return `${time} ${instant.format(Math.abs(dayOffset) < DAYS_PER_WEEK ? 'ddd' : 'ddd D MMM')}`;
+  return instant.format(Math.abs(dayOffset) < DAYS_PER_WEEK ? 'ddd' : 'ddd D MMM');
 }
 
 /** "Today", "Yesterday", "Tuesday 5 January" or, in another year, "5 January 2026". */
@@ -71,6 +83,10 @@ export function formatDuration(durationMs: number): string {
     .filter(({ count }) => count > 0)
     .map(({ count, unit }) => `${count} ${unit}`)
     .join(' ');
+}
+
+export function formatTimeLeft(timestamp: string, now: Date): string {
+  return formatDuration(Date.parse(timestamp) - now.getTime());
 }
 
 /** Returns the number of calendar days from `now` to `instant`, in the offset of `instant`. */

@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { Box } from '@/api/types';
+
 export type PaywallReason = 'quota' | 'car_finder' | 'history' | 'upgrade';
 
 export type TabParamList = {
@@ -18,7 +20,11 @@ export type RootStackParamList = {
   Analyzing: { scanId: string };
   Retake: undefined;
   Verdict: { scanId: string; isReadOnly: boolean };
+  Photo: { scanId: string; box: Box; title: string; signText: string | null };
+  Reminder: { scanId: string };
   Paywall: { reason: PaywallReason };
+  Permits: undefined;
+  DeleteAccount: undefined;
 };
 
 export type SignInStackParamList = {

@@ -1,10 +1,18 @@
+import { useCarFinder } from '@/features/car-finder/hooks/use-car-finder';
 import { useHistory } from '@/features/history/hooks/use-history';
+import { usePendingPurchaseSync } from '@/features/paywall/hooks/use-pending-purchase-sync';
+import { useNotificationTaps } from '@/features/reminder/hooks/use-notification-taps';
+import { useReminderSync } from '@/features/reminder/hooks/use-reminder-sync';
 import { usePendingScanSync } from '@/features/scan/hooks/use-pending-scan-sync';
 
 /** Runs on every signed-in screen. It renders nothing, so its updates re-render no screen. */
 export function SignedInEffects(): null {
   usePendingScanSync();
-  // Keeps the offline copy current even if the History tab is never opened.
+  usePendingPurchaseSync();
+  useReminderSync();
+  useNotificationTaps();
+  // These keep the offline copies current even if their tabs are never opened.
   useHistory();
+  useCarFinder();
   return null;
 }

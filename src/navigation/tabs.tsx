@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/icon';
 import { Size, Typography } from '@/constants/design';
+import { AccountPage } from '@/features/account/pages/account-page';
+import { FindCarPage } from '@/features/car-finder/pages/find-car-page';
 import { HistoryPage } from '@/features/history/pages/history-page';
 import { ScanPage } from '@/features/scan/pages/scan-page';
 import { useTheme } from '@/hooks/use-theme';
@@ -34,9 +36,19 @@ export function Tabs(): ReactElement {
         options={createTabOptions('Scan', 'scan', 'scan-outline')}
       />
       <Tab.Screen
+        component={FindCarPage}
+        name="FindCar"
+        options={createTabOptions('Find Car', 'car', 'car-outline')}
+      />
+      <Tab.Screen
         component={HistoryPage}
         name="History"
         options={createTabOptions('History', 'time', 'time-outline')}
+      />
+      <Tab.Screen
+        component={AccountPage}
+        name="Account"
+        options={createTabOptions('Account', 'person', 'person-outline')}
       />
     </Tab.Navigator>
   );

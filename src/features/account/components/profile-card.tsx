@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { describeError } from '@/api/errors';
+import { useUser } from '@/api/queries';
+import type { UserProfile } from '@/api/types';
+import type { BadgeProps } from '@/components/badge';
+import { Banner } from '@/components/banner';
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
+import { Skeleton } from '@/components/skeleton';
+import { useOpenStore } from '@/features/account/hooks/use-open-store';
+import { describeSubscription } from '@/features/account/lib/subscription-text';
+import { useSession } from '@/features/auth/session-store';
+import { usePendingPurchase } from '@/features/paywall/pending-purchase-store';
+import { useRootNavigation } from '@/navigation/routes';
+
+const TIER_BADGES: Record<UserProfile['tier'], BadgeProps> = {
+  free: { label: 'Free', tone: 'neutral' },
+  premium: { label: 'Premium', tone: 'accent' },
+};
+
+export function ProfileCard(): ReactElement {
+  const navigation = useRootNavigation();
+  const openStore = useOpenStore();
+  const pendingPurchase = usePendingPurchase();
+  const { email } = useSession();
+  const { data: user, error, isPending, refetch } = useUser();
+  const pastDueSubscription = user?.subscription?.status === 'past_due' ? user.subscription : null;
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          badge={user && TIER_BADGES[user.tier]}
+          icon="person"
+          subtitle={user && describeSubscription(user)}
+          title={email}
+        >
+          {isPending && <Skeleton height={16} width="60%" />}
+        </ListRow>
+        {user?.tier === 'free' && !pastDueSubscription && (
+          <ListRow
+            icon={pendingPurchase ? 'hourglass' : 'flash'}
+            onPress={() => navigation.navigate('Paywall', { reason: 'upgrade' })}
+            subtitle={pendingPurchase ? undefined : 'Unlimited scans, history and car finder'}
+            title={pendingPurchase ? 'Confirming your purchase' : 'Upgrade to Premium'}
+          />
+        )}
+      </ListGroup>
+      {pastDueSubscription && (
+        <Banner
+          action={{ label: 'Update', onPress: () => openStore(pastDueSubscription) }}
+          icon="card"
+          message="Check your payment method."
+          title="Payment failed"
+          tone="warning"
+        />
+      )}
+      {!user && error && (
+        <Banner
+          action={{ label: 'Retry', onPress: () => void refetch() }}
+          icon="cloud-offline"
+          message={describeError(error)}
+          title="Your plan didn’t load"
+          tone="neutral"
+        />
+      )}
+    </>
+  );
+}

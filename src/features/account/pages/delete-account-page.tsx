@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+
+import { describeError } from '@/api/errors';
+import { useUser } from '@/api/queries';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
+import { Screen } from '@/components/screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { TextField } from '@/components/text-field';
+import { useDeleteAccount } from '@/features/account/hooks/use-delete-account';
+import { useOpenStore } from '@/features/account/hooks/use-open-store';
+import { isBillingActive, STORE_NAMES } from '@/features/account/lib/subscription-text';
+import type { RootScreenProps } from '@/navigation/routes';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+export function DeleteAccountPage({ navigation }: RootScreenProps<'DeleteAccount'>): ReactElement {
+  const openStore = useOpenStore();
+  const subscription = useUser().data?.subscription;
+  const { mutate: deleteAccount, error, isPending } = useDeleteAccount();
+  const [text, setText] = useState('');
+
+  return (
+    <Screen
+      footer={
+        <Button
+          isBusy={isPending}
+          isDisabled={text.trim().toUpperCase() !== CONFIRMATION_WORD}
+          label="Delete my account"
+          onPress={deleteAccount}
+          variant="destructive"
+        />
+      }
+      header={
+        <ScreenHeader
+          action={{ label: 'Cancel', isDisabled: isPending, onPress: () => navigation.goBack() }}
+          title="Delete account"
+        />
+      }
+    >
+      <ListGroup>
+        <ListRow
+          icon="trash"
+          subtitle="Your scans, photos, saved spot, permits and reminders are deleted for good."
+          title="This can’t be undone"
+          tone="danger"
+        />
+      </ListGroup>
+      {subscription && isBillingActive(subscription) && (
+        <Banner
+          action={{ label: 'Open store', onPress: () => openStore(subscription) }}
+          icon="card"
+          message={`Cancel your subscription in ${STORE_NAMES[subscription.store]} first.`}
+          title="This doesn’t stop billing"
+          tone="warning"
+        />
+      )}
+      <TextField
+        autoCapitalize="characters"
+        autoCorrect={false}
+        errorMessage={error && `Account not deleted. ${describeError(error)}`}
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        onChangeText={setText}
+        returnKeyType="done"
+        value={text}
+      />
+    </Screen>
+  );
+}

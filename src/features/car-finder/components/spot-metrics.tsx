@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScanDetail } from '@/api/types';
+import { AppText } from '@/components/app-text';
+import { Spacing } from '@/constants/design';
+import { formatDistance, formatWalkingTime } from '@/features/car-finder/lib/distance';
+import { describeSpotDeadline, type SpotMetric } from '@/features/car-finder/lib/spot-deadline';
+import { applyPaidTime } from '@/features/reminder/lib/paid-time';
+import { useReminder } from '@/features/reminder/reminder-store';
+import { findSideVerdict } from '@/features/verdict/lib/sides';
+import { useChosenSide } from '@/features/verdict/side-store';
+import { useServices } from '@/services';
+
+interface SpotMetricsProps {
+  /** Undefined until the spot's scan has loaded. */
+  scan: ScanDetail | undefined;
+  distanceMeters: number | null;
+  now: Date;
+}
+
+export function SpotMetrics({ scan, distanceMeters, now }: SpotMetricsProps): ReactElement {
+  const { locale } = useServices();
+  return (
+    <View style={styles.metrics}>
+      {distanceMeters === null ? (
+        <Metric label="away" value="—" />
+      ) : (
+        <>
+          <Metric label="away" value={formatDistance(distanceMeters, locale.usesMetricSystem())} />
+          <Metric label="walk" value={formatWalkingTime(distanceMeters)} />
+        </>
+      )}
+      {scan && <DeadlineMetric now={now} scan={scan} />}
+    </View>
+  );
+}
+
+function DeadlineMetric({ scan, now }: { scan: ScanDetail; now: Date }): ReactElement | null {
+  const { locale } = useServices();
+  const paidScan = applyPaidTime(scan, useReminder(scan.id));
+  const sideVerdict = findSideVerdict(paidScan, useChosenSide(scan));
+  const metric = describeSpotDeadline(sideVerdict, now, locale.uses24HourClock());
+  return metric && <Metric {...metric} />;
+}
+
+function Metric({ value, label, color }: SpotMetric): ReactElement {
+  return (
+    <View accessible aria-label={`${value} ${label}`} style={styles.metric}>
+      <AppText color={color} style={styles.value} variant="title">
+        {value}
+      </AppText>
+      <AppText color="neutral" variant="caption">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: Spacing.sm, rowGap: Spacing.xs },
+  metric: { flexGrow: 1, flexShrink: 1 },
+  value: { fontWeight: '700' },
+});

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { AppText } from '@/components/app-text';
+import { Spacing } from '@/constants/design';
+import { type Deadline, getDeadlineLabel } from '@/features/verdict/lib/deadlines';
+import { useTheme } from '@/hooks/use-theme';
+import { formatRelativeDay, formatTime, formatTimeLeft, hasPassed } from '@/lib/time';
+import { useServices } from '@/services';
+
+const MIN_DIAMETER = 184;
+const WINDOW_HEIGHT_RATIO = 0.27;
+/** The text has to stay inside the ring. */
+const MAX_RING_FONT_SCALE = 1.4;
+
+// In units of the 100 × 100 view box.
+const RING = { cx: 50, cy: 50, r: 46.5, strokeWidth: 6, fill: 'none' };
+const CIRCUMFERENCE = 2 * Math.PI * RING.r;
+
+interface CountdownRingProps {
+  parkedAt: string;
+  deadline: Deadline;
+  now: Date;
+}
+
+export function CountdownRing({ parkedAt, deadline, now }: CountdownRingProps): ReactElement {
+  const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const uses24HourClock = useServices().locale.uses24HourClock();
+  const baseDiameter = Math.max(MIN_DIAMETER, height * WINDOW_HEIGHT_RATIO);
+  const diameter = baseDiameter * Math.min(Math.max(fontScale, 1), MAX_RING_FONT_SCALE);
+  const endMs = Date.parse(deadline.timestamp);
+  const remainingRatio = (endMs - now.getTime()) / (endMs - Date.parse(parkedAt));
+  const isOver = hasPassed(deadline.timestamp, now);
+  const day = formatRelativeDay(deadline.moveBy, now);
+  const timeSize = baseDiameter * (uses24HourClock ? 0.21 : 0.155);
+  const textProps = { align: 'center', maxFontSizeMultiplier: MAX_RING_FONT_SCALE } as const;
+
+  return (
+    <View accessible role="timer" style={[styles.ring, { width: diameter }]}>
+      <Svg style={StyleSheet.absoluteFill} viewBox="0 0 100 100">
+        <Circle {...RING} stroke={colors.border} />
+        {!isOver && (
+          <Circle
+            {...RING}
+            stroke={colors.warningFill}
+            strokeDasharray={[CIRCUMFERENCE * remainingRatio, CIRCUMFERENCE]}
+            strokeLinecap="round"
+            transform="rotate(-90 50 50)"
+          />
+        )}
+      </Svg>
+      <AppText {...textProps} color="neutral" variant="eyebrow">
+        {getDeadlineLabel(deadline)}
+      </AppText>
+      <AppText
+        {...textProps}
+        style={{ fontSize: timeSize, lineHeight: timeSize + Spacing.xs }}
+        variant="display"
+      >
+        {formatTime(deadline.moveBy, uses24HourClock)}
+      </AppText>
+      {day && (
+        <AppText {...textProps} variant="label">
+          {day}
+        </AppText>
+      )}
+      <AppText {...textProps} color={isOver ? 'danger' : 'neutral'} variant="detail">
+        {isOver ? 'Time is up' : `${formatTimeLeft(deadline.timestamp, now)} left`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    maxWidth: '100%',
+    aspectRatio: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    marginVertical: Spacing.xxs,
+  },
+});

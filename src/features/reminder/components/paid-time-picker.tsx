@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { ChipGroup } from '@/components/chip-group';
+import { IconButton } from '@/components/icon-button';
+import { Section } from '@/components/section';
+import { Spacing } from '@/constants/design';
+import { createPaidDeadline } from '@/features/reminder/lib/paid-time';
+import type { Deadline } from '@/features/verdict/lib/deadlines';
+import { addMinutes, formatTimeAndDay, hasPassed } from '@/lib/time';
+import { useServices } from '@/services';
+
+const STEP_MINUTES = 5;
+const PRESETS = [
+  { minutes: 30, label: '30 min' },
+  { minutes: 60, label: '1 hour' },
+  { minutes: 120, label: '2 hours' },
+];
+
+interface PaidTimePickerProps {
+  /** The presets count from this timestamp. */
+  parkedAt: string;
+  postedDeadline: Deadline;
+  paidDeadline: Deadline;
+  now: Date;
+  onChange: (deadline: Deadline) => void;
+}
+
+export function PaidTimePicker({
+  parkedAt,
+  postedDeadline,
+  paidDeadline,
+  now,
+  onChange,
+}: PaidTimePickerProps): ReactElement {
+  const { locale } = useServices();
+  const options = PRESETS.map(({ minutes, label }) => {
+    const { timestamp } = createPaidDeadline(addMinutes(parkedAt, minutes), postedDeadline);
+    return { value: timestamp, label, isDisabled: hasPassed(timestamp, now) };
+  }).filter(({ value }) => value !== postedDeadline.timestamp);
+  const earlierTimestamp = addMinutes(paidDeadline.timestamp, -STEP_MINUTES);
+
+  function selectTimestamp(timestamp: string): void {
+    onChange(createPaidDeadline(timestamp, postedDeadline));
+  }
+
+  return (
+    <Section title="Time you paid for">
+      <ChipGroup
+        label="Time you paid for"
+        onSelect={selectTimestamp}
+        options={[...options, { value: postedDeadline.timestamp, label: 'Max' }]}
+        selectedValue={paidDeadline.timestamp}
+      />
+      <Card style={styles.stepper}>
+        <IconButton
+          icon="remove"
+          isDisabled={hasPassed(earlierTimestamp, now)}
+          label={`${STEP_MINUTES} minutes less`}
+          onPress={() => selectTimestamp(earlierTimestamp)}
+        />
+        <View aria-live="polite" style={styles.value}>
+          <AppText align="center" variant="label">
+            Paid until {formatTimeAndDay(paidDeadline.timestamp, now, locale.uses24HourClock())}
+          </AppText>
+        </View>
+        <IconButton
+          icon="add"
+          isDisabled={paidDeadline.timestamp === postedDeadline.timestamp}
+          label={`${STEP_MINUTES} minutes more`}
+          onPress={() => selectTimestamp(addMinutes(paidDeadline.timestamp, STEP_MINUTES))}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', padding: Spacing.xxs },
+  value: { flex: 1 },
+});

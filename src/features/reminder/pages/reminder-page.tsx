@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+
+import { useScan } from '@/api/queries';
+import type { ScanDetail } from '@/api/types';
+import { StateView } from '@/components/state-view';
+import { FollowUpSheet } from '@/features/reminder/components/follow-up-sheet';
+import { ReminderForm } from '@/features/reminder/components/reminder-form';
+import { ReminderLayout } from '@/features/reminder/components/reminder-layout';
+import { ScanPlaceholder } from '@/features/verdict/components/scan-placeholder';
+import { listUpcomingDeadlines } from '@/features/verdict/lib/deadlines';
+import { findSideVerdict } from '@/features/verdict/lib/sides';
+import { useChosenSide } from '@/features/verdict/side-store';
+import { useNow } from '@/hooks/use-now';
+import { useOpenSettings } from '@/hooks/use-open-settings';
+import { usePermission } from '@/hooks/use-permission';
+import { SECOND_MS } from '@/lib/time';
+import type { RootScreenProps } from '@/navigation/routes';
+
+export function ReminderPage({ route }: RootScreenProps<'Reminder'>): ReactElement {
+  const { scanId } = route.params;
+  const scanQuery = useScan(scanId);
+
+  return scanQuery.data ? (
+    <ScanReminder scan={scanQuery.data} />
+  ) : (
+    <ReminderLayout scanId={scanId}>
+      <ScanPlaceholder query={scanQuery} />
+    </ReminderLayout>
+  );
+}
+
+function ScanReminder({ scan }: { scan: ScanDetail }): ReactElement {
+  const now = useNow(SECOND_MS);
+  const permission = usePermission('notifier');
+  const openSettings = useOpenSettings();
+  const [isSaved, setIsSaved] = useState(false);
+  const sideVerdict = findSideVerdict(scan, useChosenSide(scan));
+  const nextDeadline = sideVerdict && listUpcomingDeadlines(sideVerdict, now)[0];
+
+  if (!sideVerdict || !nextDeadline) {
+    return (
+      <ReminderLayout scanId={scan.id}>
+        <StateView
+          icon="alarm"
+          message="There’s no time to count down to. Check the verdict before you leave your car here."
+          title="No deadline ahead"
+          tone="neutral"
+        />
+      </ReminderLayout>
+    );
+  }
+  if (permission.status === 'denied') {
+    return (
+      <ReminderLayout scanId={scan.id}>
+        <StateView
+          action={{ label: 'Open Settings', onPress: openSettings }}
+          icon="notifications-off"
+          message="Curbsight can’t warn you before your time runs out. Allow notifications in Settings."
+          title="Notifications are off"
+          tone="warning"
+        />
+      </ReminderLayout>
+    );
+  }
+  return (
+    <>
+      <ReminderForm
+        defaultDeadline={nextDeadline}
+        now={now}
+        onSaved={() => setIsSaved(true)}
+        scan={scan}
+        sideVerdict={sideVerdict}
+      />
+      {isSaved && <FollowUpSheet now={now} scanId={scan.id} />}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScanDetail } from '@/api/types';
+import { Button } from '@/components/button';
+import { Spacing } from '@/constants/design';
+import { useReminder } from '@/features/reminder/reminder-store';
+import { listUpcomingDeadlines } from '@/features/verdict/lib/deadlines';
+import { findSideVerdict } from '@/features/verdict/lib/sides';
+import { useChosenSide } from '@/features/verdict/side-store';
+import { useNow } from '@/hooks/use-now';
+import { useRootNavigation } from '@/navigation/routes';
+
+export function VerdictActions({ scan }: { scan: ScanDetail }): ReactElement {
+  const navigation = useRootNavigation();
+  const now = useNow();
+  const side = useChosenSide(scan);
+  const reminder = useReminder(scan.id);
+  const sideVerdict = findSideVerdict(scan, side);
+  const hasDeadline = sideVerdict !== null && listUpcomingDeadlines(sideVerdict, now).length > 0;
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        icon={hasDeadline ? undefined : 'scan'}
+        label="Scan again"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Scan' })}
+        style={styles.action}
+        variant={hasDeadline ? 'secondary' : 'primary'}
+      />
+      {hasDeadline && (
+        <Button
+          icon="alarm"
+          label={reminder?.side === side ? 'Edit reminder' : 'Set reminder'}
+          onPress={() => navigation.navigate('Reminder', { scanId: scan.id })}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+});
