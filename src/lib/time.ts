@@ -85,8 +85,9 @@ export function formatDuration(durationMs: number): string {
     .join(' ');
 }
 
+/** Counts from the current minute, as a clock shows it: 17:00 is "2 h" away at 15:00:20. */
 export function formatTimeLeft(timestamp: string, now: Date): string {
-  return formatDuration(Date.parse(timestamp) - now.getTime());
+  return formatDuration(moment(timestamp).diff(moment(now).startOf('minute')));
 }
 
 /** Returns the number of calendar days from `now` to `instant`, in the offset of `instant`. */
