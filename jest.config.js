@@ -6,6 +6,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
     testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
+    clearMocks: true,
     fakeTimers: { enableGlobally: true },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],

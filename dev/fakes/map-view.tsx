@@ -46,7 +46,7 @@ export function FakeMapView({
             width={420}
           >
             <Rect fill={colors.block} height={460} width={420} />
-            <Rect fill={colors.park} height={115} width={105} x={260} y={170} />
+            <Path d="M260 170h105v115H260z" fill={colors.park} />
             <Path
               d="M0 55h420M0 170h420M0 285h420M0 400h420M50 0v460M155 0v460M260 0v460M365 0v460"
               stroke={colors.street}

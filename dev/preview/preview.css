@@ -140,6 +140,10 @@
     -webkit-text-fill-color: transparent;
     mix-blend-mode: normal;
   }
+
+  .status-bar * {
+    position: static;
+  }
 }
 
 .status-bar time {

@@ -5,8 +5,8 @@ import type { Coordinates, LocationService } from '../location';
 import { getPermissionStatus, getPromptResult } from './permission';
 
 // The upload waits for the position and the address.
-const POSITION_TIMEOUT_MS = 4000;
-const ADDRESS_TIMEOUT_MS = 1500;
+const POSITION_TIMEOUT_MS = 2000;
+const ADDRESS_TIMEOUT_MS = 1000;
 
 // A fix this recent and accurate is used without waiting for a new one.
 const RECENT_FIX_LIMITS: Location.LocationLastKnownOptions = { maxAge: 5000, requiredAccuracy: 30 };
