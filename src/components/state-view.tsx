@@ -7,6 +7,7 @@ import { FadeInView } from '@/components/fade-in-view';
 import type { IconName } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { Spacing, type Tone } from '@/constants/design';
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 export interface StateViewProps {
   icon: IconName;
@@ -27,8 +28,9 @@ export function StateView({
   action,
   children,
 }: StateViewProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
-    <FadeInView style={styles.container}>
+    <FadeInView style={[styles.container, isCompact && styles.compactContainer]}>
       <IconTile isLarge name={icon} tone={tone} />
       <View style={styles.text}>
         <AppText align="center" role="heading" variant="title">
@@ -52,6 +54,7 @@ const styles = StyleSheet.create({
     gap: Spacing.lg,
     paddingVertical: Spacing.md,
   },
+  compactContainer: { gap: Spacing.md, paddingVertical: 0 },
   text: { maxWidth: 320, gap: Spacing.xs, paddingHorizontal: Spacing.xs },
   details: { alignSelf: 'stretch' },
   action: { minWidth: 200, paddingHorizontal: Spacing.lg },

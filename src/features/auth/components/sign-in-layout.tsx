@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { FadeInView } from '@/components/fade-in-view';
 import { LogoMark } from '@/components/logo-mark';
 import { Screen } from '@/components/screen';
 import { Spacing } from '@/constants/design';
-
-// Below this height, the logo would push the field and its button under the keyboard.
-const MIN_HEIGHT_FOR_LOGO = 740;
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 interface SignInLayoutProps {
   title: string;
@@ -17,8 +15,8 @@ interface SignInLayoutProps {
 }
 
 export function SignInLayout({ title, description, children }: SignInLayoutProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_HEIGHT_FOR_LOGO;
+  // On a compact screen, the logo would push the field and its button under the keyboard.
+  const isCompact = useIsCompact();
 
   return (
     <Screen>

@@ -1,6 +1,6 @@
 import { type ApiErrorCode, describeError, getErrorCode } from '@/api/errors';
 
-export const INVALID_EMAIL_MESSAGE = 'Enter an e-mail address, like name@example.com.';
+export const INVALID_EMAIL_MESSAGE = 'Enter a valid e-mail address.';
 
 const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   invalid_request: INVALID_EMAIL_MESSAGE,

@@ -8,7 +8,10 @@ import { useApi } from '@/api/use-api';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Disclaimer } from '@/components/disclaimer';
+import { ListGroup } from '@/components/list-group';
+import { ListRow } from '@/components/list-row';
 import { TextField } from '@/components/text-field';
+import { Spacing } from '@/constants/design';
 import { SignInLayout } from '@/features/auth/components/sign-in-layout';
 import { describeSignInError, INVALID_EMAIL_MESSAGE } from '@/features/auth/lib/sign-in-errors';
 import { type SessionEndReason, useSessionStore } from '@/features/auth/session-store';
@@ -74,13 +77,18 @@ export function EmailPage({ navigation }: SignInScreenProps<'Email'>): ReactElem
       />
       <Button isBusy={codeRequest.isPending} label="Send code" onPress={submitEmail} />
       <AppText align="center" color="neutral" variant="caption">
-        No password needed. New here? This creates your account.
+        New here? This also creates your account.
       </AppText>
-      <View style={styles.disclaimer}>
+      <View style={styles.footer}>
+        <ListGroup>
+          <ListRow icon="checkmark-circle" title="Yes, no or yes with limits" tone="success" />
+          <ListRow icon="alarm" title="A reminder before time runs out" tone="warning" />
+          <ListRow icon="walk" title="Directions back to your car" />
+        </ListGroup>
         <Disclaimer />
       </View>
     </SignInLayout>
   );
 }
 
-const styles = StyleSheet.create({ disclaimer: { marginTop: 'auto' } });
+const styles = StyleSheet.create({ footer: { gap: Spacing.md, marginTop: 'auto' } });

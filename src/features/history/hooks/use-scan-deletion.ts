@@ -6,6 +6,7 @@ import { describeError, getErrorCode } from '@/api/errors';
 import { removeCachedScan } from '@/api/scan-cache';
 import { useApi } from '@/api/use-api';
 import { useShowToast } from '@/components/toast';
+import { useReminderActions } from '@/features/reminder/hooks/use-reminder-actions';
 
 interface ScanDeletion {
   /** The scans to hide. An id is added before its request, and removed if the request fails. */
@@ -16,6 +17,7 @@ interface ScanDeletion {
 export function useScanDeletion(): ScanDeletion {
   const api = useApi();
   const queryClient = useQueryClient();
+  const reminderActions = useReminderActions();
   const showToast = useShowToast();
   const [deletedScanIds, setDeletedScanIds] = useState<string[]>([]);
 
@@ -31,7 +33,10 @@ export function useScanDeletion(): ScanDeletion {
       }
     },
     onMutate: (scanId) => setDeletedScanIds((scanIds) => [...scanIds, scanId]),
-    onSuccess: (_, scanId) => removeCachedScan(queryClient, scanId),
+    onSuccess: async (_, scanId) => {
+      removeCachedScan(queryClient, scanId);
+      await reminderActions.cancelReminder(scanId);
+    },
     onError: (error, scanId) => {
       setDeletedScanIds((scanIds) => scanIds.filter((id) => id !== scanId));
       showToast({ message: `Scan not deleted. ${describeError(error)}`, tone: 'danger' });

@@ -1,6 +1,6 @@
 import type { ScanMetadata, ScanSummary } from '@/api/types';
 import type { PendingScan } from '@/features/scan/pending-scan-store';
-import { formatDay } from '@/lib/time';
+import { formatDay, hasPassed } from '@/lib/time';
 
 const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
 
@@ -54,5 +54,5 @@ export function buildSections(
 
 /** The server omits expired scans, but the offline copy can still hold them. */
 function isExpired({ expiresAt }: ScanSummary, now: Date): boolean {
-  return expiresAt !== null && new Date(expiresAt) <= now;
+  return expiresAt !== null && hasPassed(expiresAt, now);
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Disclaimer } from '@/components/disclaimer';
 import { Icon } from '@/components/icon';
 import { Palettes, Size, Spacing } from '@/constants/design';
+import { ReminderCountdown } from '@/features/reminder/components/reminder-countdown';
 import { CameraToggle } from '@/features/scan/components/camera-toggle';
 import { PendingPill } from '@/features/scan/components/pending-pill';
 import { QuotaPill } from '@/features/scan/components/quota-pill';
@@ -44,15 +45,18 @@ export function CameraScreen({ onError }: { onError: (error: Error) => void }): 
   }
 
   const header = (
-    <View style={styles.statusRow}>
-      <View style={styles.pills}>
-        <QuotaPill />
-        <PendingPill />
+    <>
+      <View style={styles.statusRow}>
+        <View style={styles.pills}>
+          <QuotaPill />
+          <PendingPill />
+        </View>
+        <CameraToggle isOn={isTorchOn} label="Torch" onChange={setIsTorchOn}>
+          <Icon name={isTorchOn ? 'flashlight' : 'flashlight-outline'} size={22} />
+        </CameraToggle>
       </View>
-      <CameraToggle isOn={isTorchOn} label="Torch" onChange={setIsTorchOn}>
-        <Icon name={isTorchOn ? 'flashlight' : 'flashlight-outline'} size={22} />
-      </CameraToggle>
-    </View>
+      <ReminderCountdown />
+    </>
   );
 
   const footer = (

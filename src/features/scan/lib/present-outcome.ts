@@ -5,6 +5,7 @@ import type { ScanDetail } from '@/api/types';
 import type { ShowToast, Toast } from '@/components/toast';
 import { VERDICT_BADGES } from '@/constants/verdicts';
 import { UPLOAD_FAILURES, type UploadFailure } from '@/features/scan/lib/upload-failure';
+import { hasPassed } from '@/lib/time';
 import { navigationRef } from '@/navigation/navigation-ref';
 import type { RootStackParamList } from '@/navigation/routes';
 
@@ -37,7 +38,10 @@ export function presentFailure(scanId: string, failure: UploadFailure, showToast
     showToast({
       message: `Pending scan not sent. ${title}.`,
       tone: 'warning',
-      action: { label: 'View', onPress: () => navigationRef.navigate('Analyzing', { scanId }) },
+      action: {
+        label: 'View',
+        onPress: () => navigationRef.navigate('Tabs', { screen: 'History' }, { pop: true }),
+      },
     });
   }
 }
@@ -48,7 +52,7 @@ function summarizeResult(scan: ScanDetail, now: Date): Toast {
   }
   const subject = scan.address ?? 'Your pending scan';
   // The verdict is for the time of the photo, which can be long past.
-  if (scan.parkUntil !== null && new Date(scan.parkUntil) <= now) {
+  if (scan.parkUntil !== null && hasPassed(scan.parkUntil, now)) {
     return { message: `${subject}: parking time has run out`, tone: 'danger' };
   }
   if (scan.isLowConfidence) {

@@ -1,8 +1,9 @@
 import type { Usage } from '@/api/types';
+import { hasPassed } from '@/lib/time';
 
 /** Returns null if unlimited. A cached count no longer applies once its quota day has ended. */
 export function getRemainingScanCount(usage: Usage, now: Date): number | null {
-  return now >= new Date(usage.resetsAt) ? usage.limit : usage.remaining;
+  return hasPassed(usage.resetsAt, now) ? usage.limit : usage.remaining;
 }
 
 /** False while `usage` is unknown: the server then decides. */

@@ -5,6 +5,7 @@ import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StateView } from '@/components/state-view';
 import { FailureActions } from '@/features/scan/components/failure-actions';
+import { PendingScanCard } from '@/features/scan/components/pending-scan-card';
 import { UploadProgress } from '@/features/scan/components/upload-progress';
 import { useDiscardScan } from '@/features/scan/hooks/use-discard-scan';
 import { UPLOAD_FAILURES } from '@/features/scan/lib/upload-failure';
@@ -17,7 +18,7 @@ const PROGRESS_TITLE = 'Reading the signs';
 /** Displays a pending scan. `useSendScan` replaces this screen when the result arrives. */
 export function AnalyzingPage({ navigation, route }: RootScreenProps<'Analyzing'>): ReactElement {
   const { scanId } = route.params;
-  const status = useLastStatus(scanId);
+  const { metadata, status } = useRetainedScan(scanId);
   const discardScan = useDiscardScan();
   useAnnouncement(status === 'sending' ? PROGRESS_TITLE : UPLOAD_FAILURES[status].title);
 
@@ -42,17 +43,22 @@ export function AnalyzingPage({ navigation, route }: RootScreenProps<'Analyzing'
       footer={<FailureActions failure={status} scanId={scanId} />}
       header={<ScreenHeader action={discardAction} title="No verdict yet" />}
     >
-      <StateView icon={icon} message={message} title={title} tone={tone} />
+      <StateView icon={icon} message={message} title={title} tone={tone}>
+        <PendingScanCard metadata={metadata} />
+      </StateView>
     </Screen>
   );
 }
 
-/** Retains the status after the scan leaves the store, while the screen is still animating out. */
-function useLastStatus(scanId: string): PendingScan['status'] {
-  const status = useStore(usePendingScanStore(), (state) => state.findScan(scanId)?.status);
-  const [lastStatus, setLastStatus] = useState(status ?? 'invalid_photo');
-  if (status !== undefined && status !== lastStatus) {
-    setLastStatus(status);
+/** Retains the scan after it leaves the store, while the screen is still animating out. */
+function useRetainedScan(scanId: string): PendingScan {
+  const scan = useStore(usePendingScanStore(), (state) => state.findScan(scanId));
+  const [retainedScan, setRetainedScan] = useState(scan);
+  if (scan && scan !== retainedScan) {
+    setRetainedScan(scan);
   }
-  return lastStatus;
+  if (!retainedScan) {
+    throw new Error(`Analyzing was opened with scanId ${scanId}, which is not pending`);
+  }
+  return retainedScan;
 }
