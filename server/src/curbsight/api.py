@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-from fastapi import FastAPI
+from fastapi import APIRouter, FastAPI
 
 from curbsight.access_log import redact_access_log
 from curbsight.auth.router import router as auth_router
@@ -23,6 +23,18 @@ from curbsight.users.router import router as users_router
 # The upload route sets its own limit.
 MAX_BODY_BYTES = 128 * 1024
 
+# On the app, the limit would answer outside the middleware that gives a 413 the error shape.
+router = APIRouter(max_body_size=MAX_BODY_BYTES)
+router.include_router(auth_router)
+router.include_router(users_router)
+router.include_router(usage_router)
+router.include_router(scans_router)
+router.include_router(progress_router)
+router.include_router(reminders_router)
+router.include_router(car_finder_router)
+router.include_router(subscriptions_router)
+router.include_router(health_router)
+
 
 def create_app(services: Services) -> FastAPI:
     app = create_routed_app()
@@ -39,20 +51,13 @@ def create_routed_app() -> FastAPI:
         version=version("curbsight"),
         description="The WebSocket at /scans/progress takes a SessionToken as its first message, "
         "answers ProgressReady, then sends a ProgressEvent for each stage of the user's scans.",
-        responses=describe_errors(ErrorCode.INVALID_REQUEST, ErrorCode.SERVICE_UNAVAILABLE),
+        responses=describe_errors(
+            ErrorCode.INVALID_REQUEST, ErrorCode.REQUEST_TOO_LARGE, ErrorCode.SERVICE_UNAVAILABLE
+        ),
         generate_unique_id_function=lambda route: route.name,
-        max_body_size=MAX_BODY_BYTES,
         lifespan=_manage_connections,
     )
-    app.include_router(auth_router)
-    app.include_router(users_router)
-    app.include_router(usage_router)
-    app.include_router(scans_router)
-    app.include_router(progress_router)
-    app.include_router(reminders_router)
-    app.include_router(car_finder_router)
-    app.include_router(subscriptions_router)
-    app.include_router(health_router)
+    app.include_router(router)
     return app
 
 

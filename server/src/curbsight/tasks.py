@@ -17,7 +17,8 @@ from curbsight.users.deletion import erase_deleted_accounts
 
 ANALYSIS_TIME_LIMIT_SECONDS = 60
 RECOVERY_INTERVAL_SECONDS = 5
-ACCOUNT_MAINTENANCE_SCHEDULE = crontab(minute="*/15")
+SUBSCRIPTION_REFRESH_INTERVAL_SECONDS = 60
+ACCOUNT_DELETION_SCHEDULE = crontab(minute="*/15")
 # In UTC: night in North America.
 PURGE_SCHEDULE = crontab(hour=9, minute=0)
 
@@ -61,7 +62,11 @@ def create_worker_app(
         priority=TaskPriority.RECOVERY,
         expires=RECOVERY_INTERVAL_SECONDS,
     )
-    app.add_periodic_task(ACCOUNT_MAINTENANCE_SCHEDULE, refresh_subscriptions.s())
-    app.add_periodic_task(ACCOUNT_MAINTENANCE_SCHEDULE, finish_account_deletions.s())
+    app.add_periodic_task(
+        SUBSCRIPTION_REFRESH_INTERVAL_SECONDS,
+        refresh_subscriptions.s(),
+        expires=SUBSCRIPTION_REFRESH_INTERVAL_SECONDS,
+    )
+    app.add_periodic_task(ACCOUNT_DELETION_SCHEDULE, finish_account_deletions.s())
     app.add_periodic_task(PURGE_SCHEDULE, purge_expired_data.s())
     return app

@@ -12,7 +12,7 @@ class Account:
     """Signs in through `client`, then sends requests with the session's token."""
 
     def __init__(self, client, clock, email):
-        self._client = client
+        self.client = client
         self._clock = clock
         self.email = email
         client.post("/auth/code", json={"email": email}).raise_for_status()
@@ -25,7 +25,7 @@ class Account:
         return UUID(self.get("/me").json()["id"])
 
     def send_request(self, method, path, **options):
-        return self._client.request(method, path, headers=self.headers, **options)
+        return self.client.request(method, path, headers=self.headers, **options)
 
     get = partialmethod(send_request, "GET")
     post = partialmethod(send_request, "POST")
@@ -57,3 +57,7 @@ class Account:
     def buy_premium(self):
         body = {"store": "app_store", "receipt": f"fake:monthly:active:{uuid4()}"}
         self.post("/subscription/verify", json=body).raise_for_status()
+
+    def save_reminder(self, scan, **fields):
+        body = {"deadline": scan["parkUntil"], "leadMinutes": 15, "localNotificationId": "first"}
+        return self.put(f"/scans/{scan['id']}/reminder", json=body | fields)

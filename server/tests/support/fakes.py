@@ -13,19 +13,23 @@ TWO_HOUR_RULE = Rule(
 UNREADABLE = Reading(rules=(), confidence=0)
 
 
+def raise_reader_error():
+    raise RuntimeError("the model failed")
+
+
 class FakeSignReader:
     """Calls `on_read`, then returns `reading`."""
 
     def __init__(self):
         self.reading = Reading(rules=(TWO_HOUR_RULE,), confidence=0.95)
         self.on_read = lambda: None
-        self.read_count = 0
+        self.photos = []
 
     def set_rules(self, *rules):
         self.reading = Reading(rules=rules, confidence=0.95)
 
-    def read_photo(self, _photo):
-        self.read_count += 1
+    def read_photo(self, photo):
+        self.photos.append(photo)
         self.on_read()
         return self.reading
 

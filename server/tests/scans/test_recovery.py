@@ -1,0 +1,62 @@
+import sys
+
+import pytest
+
+from curbsight.scans.recovery import (
+    MAX_ANALYSIS_DURATION,
+    MAX_ATTEMPT_COUNT,
+    STALL_TIMEOUT,
+    recover_stalled_scans,
+)
+
+
+def test_scan_whose_message_was_lost_is_queued_again(account, services, clock, paused_queue):
+    scan = account.create_scan()
+    paused_queue.held_scan_ids.clear()
+    clock.now += STALL_TIMEOUT
+
+    recover_stalled_scans(services)
+    paused_queue.run_next_scan()
+
+    assert account.get_scan(scan["id"])["status"] == "done"
+
+
+def test_recent_scan_is_not_queued_again(account, services, paused_queue):
+    account.create_scan()
+
+    recover_stalled_scans(services)
+
+    assert len(paused_queue.held_scan_ids) == 1
+
+
+def test_completed_scan_is_left_alone(account, services, clock):
+    scan = account.create_scan()
+    clock.now += MAX_ANALYSIS_DURATION
+
+    recover_stalled_scans(services)
+
+    assert account.get_scan(scan["id"]) == scan
+
+
+def test_scan_that_kills_every_worker_fails(account, services, clock, paused_queue, sign_reader):
+    sign_reader.on_read = sys.exit
+    scan = account.create_scan()
+
+    for _ in range(MAX_ATTEMPT_COUNT):
+        with pytest.raises(SystemExit):
+            paused_queue.run_next_scan()
+        clock.now += STALL_TIMEOUT
+        recover_stalled_scans(services)
+
+    assert account.get_scan(scan["id"])["failureReason"] == "server_error"
+
+
+@pytest.mark.usefixtures("paused_queue")
+def test_overdue_scan_fails_and_releases_its_quota(account, services, clock):
+    scan = account.create_scan()
+    clock.now += MAX_ANALYSIS_DURATION
+
+    recover_stalled_scans(services)
+
+    assert account.get_scan(scan["id"])["failureReason"] == "server_error"
+    assert account.get_usage()["remaining"] == 3

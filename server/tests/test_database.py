@@ -1,0 +1,39 @@
+import traceback
+
+import pytest
+from alembic import command
+from sqlalchemy import inspect
+from sqlalchemy.exc import IntegrityError
+
+from curbsight.database import create_database_engine
+from curbsight.users.models import User
+from dev.database import create_alembic_config
+from dev.temporary_settings import create_temporary_settings
+
+
+def test_datetime_keeps_its_instant_and_microseconds(session_factory, clock):
+    created_at = clock.now.replace(microsecond=999_999)
+    user = User(email="driver@example.com", created_at=created_at)
+    with session_factory.begin() as session:
+        session.add(user)
+
+    with session_factory() as session:
+        assert session.get(User, user.id).created_at == created_at
+
+
+def test_sql_error_does_not_quote_user_data(session_factory, account, clock):
+    with pytest.raises(IntegrityError) as raised, session_factory.begin() as session:
+        session.add(User(email=account.email, created_at=clock.now))
+
+    logged_text = "".join(traceback.format_exception(raised.value))
+    assert "Duplicate entry" in logged_text
+    assert account.email not in logged_text
+
+
+def test_migrations_can_be_reverted():
+    with create_temporary_settings() as settings:
+        command.downgrade(create_alembic_config(settings.database_url), "base")
+
+        table_names = inspect(create_database_engine(settings.database_url)).get_table_names()
+
+    assert table_names == ["alembic_version"]
