@@ -7,7 +7,6 @@ module.exports = {
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
     testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
     clearMocks: true,
-    fakeTimers: { enableGlobally: true },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
