@@ -1,20 +1,24 @@
 """Runs the API, a worker and the scheduler until one exits, or until Ctrl-C or SIGTERM."""
 
+import argparse
 import signal
 import sys
 import time
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 from dev.prerequisites import PrerequisiteError, check_port, check_redis, prepare_database
 from dev.processes import run_module, run_worker
 from dev.settings import DevSettings
 from dev.sign_in import TEST_LOGIN_CODE, TEST_LOGIN_DOMAIN
+from dev.temporary_settings import create_temporary_settings, export_settings
 
 STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 POLL_INTERVAL_SECONDS = 0.5
 
 
 def run_server(settings: DevSettings) -> None:
-    environment = {"CURBSIGHT_DEV_STARTED_AT": settings.dev_started_at.isoformat()}
+    environment = export_settings(settings)
     # This scheduler keeps no state file.
     scheduler_arguments = [
         *("celery", "--quiet", "--app", "dev.worker"),
@@ -43,17 +47,32 @@ def handle_stop_signal(_signal_number: int, _frame: object) -> None:
     sys.exit()
 
 
-def main() -> None:
-    for stop_signal in STOP_SIGNALS:
-        signal.signal(stop_signal, handle_stop_signal)
-    settings = DevSettings()
-    try:
+@contextmanager
+def prepare_storage(*, is_temporary: bool) -> Iterator[DevSettings]:
+    if is_temporary:
+        with create_temporary_settings() as temporary_settings:
+            yield DevSettings(**temporary_settings.model_dump(exclude_unset=True))
+    else:
+        settings = DevSettings()
         prepare_database(settings.database_url)
         check_redis(settings.redis_url)
-        check_port(settings.dev_host, settings.dev_port)
+        yield settings
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(prog="python -m dev", description=__doc__)
+    parser.add_argument(
+        "--temporary", action="store_true", help="use empty storage and remove it on exit"
+    )
+    arguments = parser.parse_args()
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, handle_stop_signal)
+    try:
+        with prepare_storage(is_temporary=arguments.temporary) as settings:
+            check_port(settings.dev_host, settings.dev_port)
+            run_server(settings)
     except PrerequisiteError as error:
         sys.exit(str(error))
-    run_server(settings)
 
 
 if __name__ == "__main__":

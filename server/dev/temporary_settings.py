@@ -47,7 +47,7 @@ def delete_redis_keys(settings: Settings) -> None:
 
 
 def export_settings(settings: Settings) -> dict[str, str]:
-    """Return the environment variables that give a child process the same settings."""
-    values = settings.model_dump(exclude={"smtp", "app_store", "google_play"})
+    """Return the environment variables that give a child process the same top-level settings."""
+    values = settings.model_dump(exclude={"smtp", "app_store", "google_play"}, exclude_none=True)
     values["secret_key"] = settings.secret_key.get_secret_value()
     return {f"CURBSIGHT_{name.upper()}": str(value) for name, value in values.items()}

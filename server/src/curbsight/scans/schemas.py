@@ -134,6 +134,10 @@ class ScanStage(StrEnum):
     DONE = auto()
     FAILED = auto()
 
+    @property
+    def is_final(self) -> bool:
+        return self in {ScanStage.DONE, ScanStage.FAILED}
+
 
 class ProgressReady(CamelModel):
     """The WebSocket's reply to a valid token. Every later event is delivered."""

@@ -9,7 +9,7 @@ from redis import RedisError
 
 from curbsight.scans.history import get_scan_detail
 from curbsight.scans.progress import ProgressSubscription
-from curbsight.scans.schemas import ScanDetail, ScanStage, ScanStatus
+from curbsight.scans.schemas import ScanDetail, ScanStatus
 from curbsight.services import Services
 
 logger = logging.getLogger(__name__)
@@ -35,5 +35,5 @@ async def wait_for_result(services: Services, user_id: UUID, scan_id: UUID) -> S
 
 async def _wait_for_final_event(subscription: ProgressSubscription, scan_id: UUID) -> None:
     while event := await subscription.receive_event(POLL_INTERVAL_SECONDS):
-        if event.scan_id == scan_id and event.stage in (ScanStage.DONE, ScanStage.FAILED):
+        if event.scan_id == scan_id and event.stage.is_final:
             return
