@@ -10,6 +10,7 @@ from numpy.typing import NDArray
 from PIL import Image
 
 from curbsight.signs.panel import SymbolKind
+from curbsight.vision.geometry import Rectangle
 from training.rendering.colors import Color
 
 Size = tuple[int, int]
@@ -25,11 +26,12 @@ class RegionKind(StrEnum):
 @dataclass(frozen=True)
 class Annotation:
     kind: SymbolKind | RegionKind
-    # Shape (4, 2): x and y in pixels, clockwise from the top-left corner.
+    # A convex polygon as rows of x and y. Until it is clipped, 4 corners clockwise from top left.
     corners: NDArray[np.float64]
 
-    def apply_homography(self, homography: Homography) -> "Annotation":
-        return Annotation(self.kind, cv2.perspectiveTransform(self.corners[None], homography)[0])
+    @property
+    def bounds(self) -> Rectangle:
+        return Rectangle(*self.corners.min(axis=0), *self.corners.max(axis=0))
 
 
 @dataclass(frozen=True)
@@ -71,6 +73,21 @@ def fit_layer(layer: Layer, max_width: float, max_height: float) -> Layer:
     width, height = layer.image.size
     scale = min(max_width / width, max_height / height)
     return resize_layer(layer, width * scale, height * scale)
+
+
+def warp_layer(layer: Layer, homography: Homography, size: Size) -> Layer:
+    """Project `layer` onto a transparent canvas of `size`."""
+    inverse = np.linalg.inv(homography)
+    coefficients = (inverse / inverse[2, 2]).flatten()[:8].tolist()
+    return Layer(
+        layer.image.transform(
+            size, Image.Transform.PERSPECTIVE, coefficients, Image.Resampling.BILINEAR
+        ),
+        tuple(
+            Annotation(item.kind, cv2.perspectiveTransform(item.corners[None], homography)[0])
+            for item in layer.annotations
+        ),
+    )
 
 
 def composite_layers(size: Size, placements: Iterable[tuple[Layer, Position]]) -> Layer:

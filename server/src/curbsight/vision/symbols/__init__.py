@@ -1,0 +1,1 @@
+"""Reads arrows, pictograms and panel outlines from pixels. `training/` builds its models."""

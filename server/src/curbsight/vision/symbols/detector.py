@@ -1,0 +1,63 @@
+"""Finds the symbols, plates and panels in a rectified image of a pole."""
+
+from dataclasses import dataclass
+
+import cv2
+from cv2.typing import MatLike
+
+from curbsight.signs.panel import SymbolKind
+from curbsight.vision.geometry import Rectangle
+from curbsight.vision.symbols.classifier import SymbolClassifier
+from curbsight.vision.symbols.locator import SymbolLocator
+
+# Low enough to keep an arrow whose probability is divided among three directions.
+MIN_SYMBOL_SCORE = 0.25
+MIN_PLATE_SCORE = 0.4
+
+
+@dataclass(frozen=True)
+class DetectedSymbol:
+    kind: SymbolKind
+    # The probability that there is a symbol and that it is of this kind.
+    score: float
+    rectangle: Rectangle
+
+
+@dataclass(frozen=True)
+class SymbolDetection:
+    """The maps have the image's size and hold the probability that a pixel is inside a region.
+
+    Regions exclude a margin of about 7 pixels, so that adjacent ones are separate components.
+    A plate is one sheet of metal; a panel is a plate or one division of it.
+    """
+
+    symbols: tuple[DetectedSymbol, ...]
+    plate_map: MatLike
+    panel_map: MatLike
+
+
+class SymbolDetector:
+    def __init__(self, thread_count: int) -> None:
+        self._locator = SymbolLocator(thread_count)
+        self._classifier = SymbolClassifier(thread_count)
+
+    def detect_symbols(self, image: MatLike) -> SymbolDetection:
+        """Analyze an RGB `image` in which a plate is about 100 to 320 pixels wide."""
+        located = self._locator.locate_symbols(image)
+        height, width = image.shape[:2]
+        plate_map = cv2.resize(located.plate_map, (width, height))
+        panel_map = cv2.resize(located.panel_map, (width, height))
+        symbols = []
+        for candidate in located.candidates:
+            if not _is_on_plate(candidate, plate_map):
+                continue
+            symbol = self._classifier.classify_candidate(image, candidate)
+            if symbol.score >= MIN_SYMBOL_SCORE:
+                symbols.append(DetectedSymbol(symbol.kind, symbol.score, candidate))
+        return SymbolDetection(tuple(symbols), plate_map, panel_map)
+
+
+def _is_on_plate(candidate: Rectangle, plate_map: MatLike) -> bool:
+    rows = slice(max(0, round(candidate.top)), round(candidate.bottom))
+    columns = slice(max(0, round(candidate.left)), round(candidate.right))
+    return bool((plate_map[rows, columns] >= MIN_PLATE_SCORE).any())

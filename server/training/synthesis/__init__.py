@@ -1,0 +1,1 @@
+"""Samples random annotated street scenes, the only data that the models are trained on."""

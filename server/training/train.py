@@ -1,0 +1,37 @@
+"""Command line: `python -m training.train {locator,classifier}`. See README.md."""
+
+import argparse
+import logging
+from random import Random
+
+import cv2
+import torch
+
+from training.classifier_training import train_classifier
+from training.locator_training import train_locator
+
+SEED = 1
+TRAINERS = {"locator": train_locator, "classifier": train_classifier}
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description="Train a symbol model on rendered scenes.")
+    parser.add_argument("model", choices=TRAINERS)
+    parser.add_argument("--scene-count", type=int, required=True)
+    parser.add_argument("--epoch-count", type=int, required=True)
+    arguments = parser.parse_args()
+
+    logging.basicConfig(format="%(asctime)s %(message)s")
+    logging.getLogger("training").setLevel(logging.INFO)
+    # One thread makes the result independent of the number of cores.
+    cv2.setNumThreads(1)
+    torch.set_num_threads(1)
+    torch.set_flush_denormal(True)
+    torch.manual_seed(SEED)
+    # Each model gets its own scenes, so the classifier sees the locator's errors on unseen data.
+    random = Random(f"{arguments.model}-{SEED}")
+    TRAINERS[arguments.model](arguments.scene_count, arguments.epoch_count, random)
+
+
+if __name__ == "__main__":
+    main()
