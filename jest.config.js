@@ -7,6 +7,11 @@ module.exports = {
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
     testMatch: ['<rootDir>/tests/**/*.test.{ts,tsx}'],
     clearMocks: true,
+    moduleNameMapper: {
+      // As in Metro: Babel can create this component's worklets only from its source.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],

@@ -146,7 +146,10 @@ export const HANDLERS: Handlers = {
     return scan.reminder;
   },
   'DELETE /scans/{id}/reminder': (context) => {
-    requireScan(context).reminder = null;
+    const { reminder } = requireScan(context);
+    if (reminder) {
+      reminder.state = 'canceled';
+    }
   },
 
   'GET /spot': (context) => {

@@ -141,7 +141,7 @@
     mix-blend-mode: normal;
   }
 
-  .status-bar * {
+  .status-bar div {
     position: static;
   }
 }
