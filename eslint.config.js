@@ -37,7 +37,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.ts', 'src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}'],
+    files: ['app.config.ts', 'index.ts', 'src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}'],
     extends: [typescriptConfigs.recommendedTypeChecked],
     languageOptions: {
       parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname },
