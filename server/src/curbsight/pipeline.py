@@ -1,27 +1,20 @@
 """Reads a photo of a parking pole: pixels to panels to rules."""
 
+import numpy as np
 from PIL import Image
-from rapidocr import RapidOCR
 
 from curbsight.parser.pole import parse_panels
-from curbsight.signs.panel import Panel, TextLine
+from curbsight.parser.relevance import count_parking_words
 from curbsight.signs.reading import Reading
+from curbsight.vision.extraction import PanelExtractor
 
 
 class SignReader:
     """Holds the loaded models. Create one per process."""
 
     def __init__(self, thread_count: int) -> None:
-        self._engine = RapidOCR(
-            params={
-                "Global.use_cls": False,
-                "Global.log_level": "error",
-                "EngineConfig.onnxruntime.intra_op_num_threads": thread_count,
-            }
-        )
+        self._extractor = PanelExtractor(thread_count, count_parking_words)
 
     def read_photo(self, photo: Image.Image) -> Reading:
         """Return the rules in `photo`, an upright RGB image."""
-        output = self._engine(photo)
-        lines = tuple(map(TextLine, output.txts or (), output.scores or ()))
-        return parse_panels([Panel(lines)] if lines else [])
+        return parse_panels(self._extractor.extract_panels(np.asarray(photo)))

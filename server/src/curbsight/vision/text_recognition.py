@@ -11,15 +11,16 @@ from cv2.typing import MatLike
 from onnx import numpy_helper
 
 from curbsight.signs.panel import TextLine
-from curbsight.vision.geometry import Points, Rectangle
+from curbsight.vision.geometry import Points
 from curbsight.vision.runtime import create_session, load_ocr_model
+from curbsight.vision.warping import warp_quadrilateral
 
 MODEL_FILE_NAME = "PP-OCRv6_rec_small.onnx"
 INPUT_HEIGHT = 48
 MIN_INPUT_WIDTH = 32
 MAX_INPUT_WIDTH = 640
 # The model's 18,710 classes are cut down to these, after the CTC blank at index 0.
-ALPHABET = string.ascii_letters + string.digits + "#$&'(),-./:½¼ "
+ALPHABET = string.ascii_uppercase + string.digits + "#$&'(),-./:½¼ "
 
 
 class TextRecognizer:
@@ -37,6 +38,8 @@ class TextRecognizer:
     def _read_line(self, crop: MatLike) -> TextLine:
         blob = cv2.dnn.blobFromImage(crop, 1 / 127.5, mean=(127.5,) * 3, swapRB=True)
         probabilities = self._session.run(None, {"x": blob})[0][0]
+        probabilities, lowercase = np.hsplit(probabilities, [len(ALPHABET) + 1])
+        probabilities[:, 1:27] += lowercase
         classes = probabilities.argmax(axis=1)
         run_starts = np.flatnonzero(np.diff(classes, prepend=-1))
         run_scores = np.maximum.reduceat(probabilities.max(axis=1), run_starts)
@@ -50,28 +53,16 @@ class TextRecognizer:
         return TextLine(text, float(np.mean(scores)) if scores else 0)
 
 
-def crop_line(photo: MatLike, corners: Points, stretch: float = 1) -> MatLike:
-    """Warp the quadrilateral `corners` to the recognizer's height, widened by `stretch`."""
-    top, right, bottom, left = np.linalg.norm(corners - np.roll(corners, -1, axis=0), axis=1)
-    aspect_ratio = stretch * (top + bottom) / (left + right)
+def crop_line(photo: MatLike, corners: Points, aspect_ratio: float) -> MatLike:
+    """Warp the quadrilateral `corners` of `photo` to the recognizer's input height."""
     width = int(np.clip(INPUT_HEIGHT * aspect_ratio, MIN_INPUT_WIDTH, MAX_INPUT_WIDTH))
-    # warpPerspective has no area filter, so large text is sampled densely and then reduced.
-    density = 2 if left > 2 * INPUT_HEIGHT else 1
-    size = (width * density, INPUT_HEIGHT * density)
-    target = Rectangle(0, 0, *size).corners
-    homography = cv2.getPerspectiveTransform(
-        (corners - 0.5).astype(np.float32), (target - 0.5).astype(np.float32)
-    )
-    crop = cv2.warpPerspective(
-        photo, homography, size, flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE
-    )
-    return cv2.resize(crop, (width, INPUT_HEIGHT), interpolation=cv2.INTER_AREA)
+    return warp_quadrilateral(photo, corners, width, INPUT_HEIGHT)
 
 
 def _restrict_alphabet(model: onnx.ModelProto) -> None:
     metadata = {entry.key: entry.value for entry in model.metadata_props}
     classes = ["", *metadata["character"].splitlines(), " "]
-    kept_indices = [0, *map(classes.index, ALPHABET)]
+    kept_indices = [0, *map(classes.index, ALPHABET + string.ascii_lowercase)]
     for initializer in model.graph.initializer:
         if initializer.dims[-1:] == [len(classes)]:
             weights = numpy_helper.to_array(initializer)[..., kept_indices]
