@@ -90,5 +90,5 @@ const createStyles = (colors: Palette) =>
     pressed: { backgroundColor: colors.raised },
     text: { flex: 1, gap: 2 },
     titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: Spacing.xxs },
-    title: { flexGrow: 1, flexShrink: 1 },
+    title: { maxWidth: '100%', flexGrow: 1 },
   });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { TextButton, type TextButtonProps } from '@/components/text-button';
-import { Size, Spacing } from '@/constants/design';
+import { MAX_FIXED_FONT_SCALE, Size, Spacing } from '@/constants/design';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -17,6 +17,7 @@ export function ScreenHeader({ title, isLarge = false, action }: ScreenHeaderPro
     <View style={styles.header}>
       {title !== undefined && (
         <AppText
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           numberOfLines={2}
           role="heading"
           style={styles.title}
@@ -25,7 +26,7 @@ export function ScreenHeader({ title, isLarge = false, action }: ScreenHeaderPro
           {title}
         </AppText>
       )}
-      {action && <TextButton {...action} />}
+      {action && <TextButton {...action} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} />}
     </View>
   );
 }
@@ -41,4 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: Spacing.xxs,
   },
   title: { flex: 1 },
+  action: { maxWidth: '55%' },
 });
