@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { ScanSummary, Side } from '@/api/types';
@@ -58,6 +59,12 @@ export function useReminders(): Reminder[] {
 
 export function useReminder(scanId: string): Reminder | undefined {
   return useStore(useReminderStore(), (state) => state.findReminder(scanId));
+}
+
+/** Returns the reminder as it was on mount, so that its editor does not change while it closes. */
+export function useInitialReminder(scanId: string): Reminder | undefined {
+  const [reminder] = useState(useReminder(scanId));
+  return reminder;
 }
 
 /** Returns the alert time from the phone's record or, without one, from a current server copy. */

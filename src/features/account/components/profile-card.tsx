@@ -8,7 +8,7 @@ import { Banner } from '@/components/banner';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { Skeleton } from '@/components/skeleton';
-import { useOpenStore } from '@/features/account/hooks/use-open-store';
+import { PaymentFailedBanner } from '@/features/account/components/payment-failed-banner';
 import { describeSubscription } from '@/features/account/lib/subscription-text';
 import { useSession } from '@/features/auth/session-store';
 import { usePendingPurchase } from '@/features/paywall/pending-purchase-store';
@@ -21,11 +21,10 @@ const TIER_BADGES: Record<UserProfile['tier'], BadgeProps> = {
 
 export function ProfileCard(): ReactElement {
   const navigation = useRootNavigation();
-  const openStore = useOpenStore();
   const pendingPurchase = usePendingPurchase();
   const { email } = useSession();
   const { data: user, error, isPending, refetch } = useUser();
-  const pastDueSubscription = user?.subscription?.status === 'past_due' ? user.subscription : null;
+  const canUpgrade = user?.tier === 'free' && user.subscription?.status !== 'past_due';
 
   return (
     <>
@@ -38,7 +37,7 @@ export function ProfileCard(): ReactElement {
         >
           {isPending && <Skeleton height={16} width="60%" />}
         </ListRow>
-        {user?.tier === 'free' && !pastDueSubscription && (
+        {canUpgrade && (
           <ListRow
             icon={pendingPurchase ? 'hourglass' : 'flash'}
             onPress={() => navigation.navigate('Paywall', { reason: 'upgrade' })}
@@ -47,15 +46,7 @@ export function ProfileCard(): ReactElement {
           />
         )}
       </ListGroup>
-      {pastDueSubscription && (
-        <Banner
-          action={{ label: 'Update', onPress: () => openStore(pastDueSubscription) }}
-          icon="card"
-          message="Check your payment method."
-          title="Payment failed"
-          tone="warning"
-        />
-      )}
+      <PaymentFailedBanner />
       {!user && error && (
         <Banner
           action={{ label: 'Retry', onPress: () => void refetch() }}

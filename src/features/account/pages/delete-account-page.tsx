@@ -4,10 +4,9 @@ import { describeError } from '@/api/errors';
 import { useUser } from '@/api/queries';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { ListGroup } from '@/components/list-group';
-import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
+import { StateView } from '@/components/state-view';
 import { TextField } from '@/components/text-field';
 import { useDeleteAccount } from '@/features/account/hooks/use-delete-account';
 import { useOpenStore } from '@/features/account/hooks/use-open-store';
@@ -25,13 +24,24 @@ export function DeleteAccountPage({ navigation }: RootScreenProps<'DeleteAccount
   return (
     <Screen
       footer={
-        <Button
-          isBusy={isPending}
-          isDisabled={text.trim().toUpperCase() !== CONFIRMATION_WORD}
-          label="Delete my account"
-          onPress={deleteAccount}
-          variant="destructive"
-        />
+        <>
+          <TextField
+            autoCapitalize="characters"
+            autoCorrect={false}
+            errorMessage={error && `Account not deleted. ${describeError(error)}`}
+            label={`Type ${CONFIRMATION_WORD} to confirm`}
+            onChangeText={setText}
+            returnKeyType="done"
+            value={text}
+          />
+          <Button
+            isBusy={isPending}
+            isDisabled={text.trim().toUpperCase() !== CONFIRMATION_WORD}
+            label="Delete my account"
+            onPress={deleteAccount}
+            variant="destructive"
+          />
+        </>
       }
       header={
         <ScreenHeader
@@ -40,31 +50,20 @@ export function DeleteAccountPage({ navigation }: RootScreenProps<'DeleteAccount
         />
       }
     >
-      <ListGroup>
-        <ListRow
-          icon="trash"
-          subtitle="Your scans, photos, saved spot, permits and reminders are deleted for good."
-          title="This can’t be undone"
-          tone="danger"
-        />
-      </ListGroup>
       {subscription && isBillingActive(subscription) && (
         <Banner
-          action={{ label: 'Open store', onPress: () => openStore(subscription) }}
+          action={{ label: 'Manage', onPress: () => openStore(subscription) }}
           icon="card"
-          message={`Cancel your subscription in ${STORE_NAMES[subscription.store]} first.`}
-          title="This doesn’t stop billing"
+          message={`Cancel in ${STORE_NAMES[subscription.store]} first.`}
+          title="Billing won’t stop"
           tone="warning"
         />
       )}
-      <TextField
-        autoCapitalize="characters"
-        autoCorrect={false}
-        errorMessage={error && `Account not deleted. ${describeError(error)}`}
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        onChangeText={setText}
-        returnKeyType="done"
-        value={text}
+      <StateView
+        icon="trash"
+        message="All your scans, photos, permits and reminders will be deleted."
+        title="This can’t be undone"
+        tone="danger"
       />
     </Screen>
   );

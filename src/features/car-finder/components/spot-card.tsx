@@ -1,6 +1,5 @@
-import moment from 'moment';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useScan } from '@/api/queries';
 import type { Spot } from '@/api/types';
@@ -13,11 +12,13 @@ import { Thumbnail } from '@/components/thumbnail';
 import { useShowToast } from '@/components/toast';
 import { Spacing } from '@/constants/design';
 import { SpotMetrics } from '@/features/car-finder/components/spot-metrics';
+import { SpotWarnings } from '@/features/car-finder/components/spot-warnings';
 import { measureDistance } from '@/features/car-finder/lib/distance';
+import { describeParkedTime } from '@/features/car-finder/lib/spot-text';
+import { ChosenSideLabel } from '@/features/verdict/components/chosen-side-label';
 import { useNow } from '@/hooks/use-now';
 import { useScanImage } from '@/hooks/use-scan-image';
 import { formatLocation } from '@/lib/location';
-import { formatTimeAndDay } from '@/lib/time';
 import { useRootNavigation } from '@/navigation/routes';
 import { type Coordinates, useServices } from '@/services';
 
@@ -35,7 +36,6 @@ export function SpotCard({ spot, carPosition, userPosition }: SpotCardProps): Re
   const now = useNow();
   const scan = useScan(scanId).data;
   const thumbnail = useScanImage(scanId, 'thumbnail');
-  const parkedTime = formatTimeAndDay(parkedAt, now, locale.uses24HourClock());
 
   function openDirections(): void {
     links.openWalkingDirections(carPosition).catch(() => {
@@ -45,32 +45,48 @@ export function SpotCard({ spot, carPosition, userPosition }: SpotCardProps): Re
 
   return (
     <Card style={styles.card}>
-      <PressableScale
-        accessibilityHint="Opens the verdict"
-        onPress={() => navigation.navigate('Verdict', { scanId, isReadOnly: false })}
-        style={styles.summary}
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.details}
+        style={styles.scrollView}
       >
-        <Thumbnail source={thumbnail} />
-        <View style={styles.text}>
-          <AppText variant="title">{formatLocation(spot)}</AppText>
-          <AppText color="neutral" variant="caption">
-            Parked at {parkedTime} · {moment(parkedAt).from(now, true)} ago
-          </AppText>
-        </View>
-        <Icon color="neutral" name="chevron-forward" size={18} />
-      </PressableScale>
-      <SpotMetrics
-        distanceMeters={userPosition && measureDistance(userPosition, carPosition)}
-        now={now}
-        scan={scan}
-      />
+        <PressableScale
+          accessibilityHint="Opens the verdict"
+          onPress={() => navigation.navigate('Verdict', { scanId, isReadOnly: false })}
+          style={styles.summary}
+        >
+          <Thumbnail source={thumbnail} />
+          <View style={styles.text}>
+            <View style={styles.titleRow}>
+              <AppText style={styles.title} variant="title">
+                {formatLocation(spot)}
+              </AppText>
+              <Icon color="neutral" name="chevron-forward" size={18} />
+            </View>
+            <AppText color="neutral" variant="caption">
+              {describeParkedTime(parkedAt, now, locale.uses24HourClock())}
+            </AppText>
+            {scan && <ChosenSideLabel scan={scan} />}
+          </View>
+        </PressableScale>
+        <SpotWarnings scan={scan} spot={spot} />
+        <SpotMetrics
+          distanceMeters={userPosition && measureDistance(userPosition, carPosition)}
+          now={now}
+          scan={scan}
+        />
+      </ScrollView>
       <Button icon="walk" label="Walk there" onPress={openDirections} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: Spacing.sm },
+  card: { flexShrink: 1, gap: Spacing.sm },
+  scrollView: { flexGrow: 0 },
+  details: { gap: Spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
   text: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
 });

@@ -3,11 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ScanDetail } from '@/api/types';
 import { AppText } from '@/components/app-text';
+import { TextButton } from '@/components/text-button';
 import { Spacing } from '@/constants/design';
-import { formatDistance, formatWalkingTime } from '@/features/car-finder/lib/distance';
-import { describeSpotDeadline, type SpotMetric } from '@/features/car-finder/lib/spot-deadline';
-import { applyPaidTime } from '@/features/reminder/lib/paid-time';
-import { useReminder } from '@/features/reminder/reminder-store';
+import { useAllowLocation } from '@/features/car-finder/hooks/use-allow-location';
+import { formatDistance } from '@/features/car-finder/lib/distance';
+import {
+  describeSpotDeadline,
+  formatWalkingTime,
+  type SpotMetric,
+} from '@/features/car-finder/lib/spot-text';
+import { usePaidScan } from '@/features/reminder/hooks/use-paid-scan';
 import { findSideVerdict } from '@/features/verdict/lib/sides';
 import { useChosenSide } from '@/features/verdict/side-store';
 import { useServices } from '@/services';
@@ -21,11 +26,17 @@ interface SpotMetricsProps {
 
 export function SpotMetrics({ scan, distanceMeters, now }: SpotMetricsProps): ReactElement {
   const { locale } = useServices();
+  const allowLocation = useAllowLocation();
+
   return (
     <View style={styles.metrics}>
-      {distanceMeters === null ? (
-        <Metric label="away" value="—" />
-      ) : (
+      {allowLocation && (
+        <View style={styles.metric}>
+          <TextButton label="Show distance" onPress={allowLocation} />
+        </View>
+      )}
+      {!allowLocation && distanceMeters === null && <Metric label="locating you" value="…" />}
+      {distanceMeters !== null && (
         <>
           <Metric label="away" value={formatDistance(distanceMeters, locale.usesMetricSystem())} />
           <Metric label="walk" value={formatWalkingTime(distanceMeters)} />
@@ -38,8 +49,7 @@ export function SpotMetrics({ scan, distanceMeters, now }: SpotMetricsProps): Re
 
 function DeadlineMetric({ scan, now }: { scan: ScanDetail; now: Date }): ReactElement | null {
   const { locale } = useServices();
-  const paidScan = applyPaidTime(scan, useReminder(scan.id));
-  const sideVerdict = findSideVerdict(paidScan, useChosenSide(scan));
+  const sideVerdict = findSideVerdict(usePaidScan(scan), useChosenSide(scan));
   const metric = describeSpotDeadline(sideVerdict, now, locale.uses24HourClock());
   return metric && <Metric {...metric} />;
 }
@@ -59,6 +69,6 @@ function Metric({ value, label, color }: SpotMetric): ReactElement {
 
 const styles = StyleSheet.create({
   metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: Spacing.sm, rowGap: Spacing.xs },
-  metric: { flexGrow: 1, flexShrink: 1 },
+  metric: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start' },
   value: { fontWeight: '700' },
 });

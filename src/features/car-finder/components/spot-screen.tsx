@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Spot } from '@/api/types';
-import { Screen } from '@/components/screen';
+import { IconTile } from '@/components/icon-tile';
 import { type Palette, Spacing } from '@/constants/design';
 import { CarMarker } from '@/features/car-finder/components/car-marker';
 import { FindCarHeader } from '@/features/car-finder/components/find-car-header';
 import { SpotCard } from '@/features/car-finder/components/spot-card';
-import { SpotNotices } from '@/features/car-finder/components/spot-notices';
 import { useUserPosition } from '@/features/car-finder/hooks/use-user-position';
 import { useStyles, useTheme } from '@/hooks/use-theme';
 import { applyOpacity } from '@/lib/color';
@@ -26,40 +25,36 @@ export function SpotScreen({ spot }: { spot: Spot }): ReactElement {
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const carPosition = { latitude: spot.lat, longitude: spot.lng };
-  const details = (
-    <>
-      <SpotNotices spot={spot} />
-      <SpotCard carPosition={carPosition} spot={spot} userPosition={userPosition} />
-    </>
-  );
 
-  if (MapView === null) {
-    return <Screen header={<FindCarHeader />}>{details}</Screen>;
-  }
   return (
     <View style={styles.screen}>
-      <MapView
-        colorScheme={scheme}
-        padding={{ top: headerHeight, bottom: panelHeight }}
-        spot={carPosition}
-        spotMarker={<CarMarker />}
-        style={StyleSheet.absoluteFill}
-        userPosition={userPosition}
-      />
+      {MapView && (
+        <MapView
+          colorScheme={scheme}
+          padding={{ top: headerHeight, bottom: panelHeight }}
+          spot={carPosition}
+          spotMarker={<CarMarker />}
+          style={StyleSheet.absoluteFill}
+          userPosition={userPosition}
+        />
+      )}
       <View
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
         style={[styles.header, { paddingTop: insets.top }]}
       >
         <FindCarHeader />
       </View>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.panelContent}
+      {!MapView && (
+        <View style={styles.mapPlaceholder}>
+          <IconTile isLarge name="car" />
+        </View>
+      )}
+      <View
         onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
         style={styles.panel}
       >
-        {details}
-      </ScrollView>
+        <SpotCard carPosition={carPosition} spot={spot} userPosition={userPosition} />
+      </View>
     </View>
   );
 }
@@ -68,6 +63,6 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.background },
     header: { backgroundColor: applyOpacity(colors.background, HEADER_OPACITY) },
-    panel: { flexGrow: 0 },
-    panelContent: { gap: Spacing.xs, padding: Spacing.md, paddingTop: 0 },
+    mapPlaceholder: { alignItems: 'center' },
+    panel: { flexShrink: 1, padding: Spacing.md, paddingTop: 0 },
   });

@@ -1,8 +1,6 @@
-import { formatDuration, MINUTE_MS, MINUTES_PER_HOUR } from '@/lib/time';
 import type { Coordinates } from '@/services';
 
 const EARTH_RADIUS_METERS = 6_371_000;
-const WALKING_METERS_PER_MINUTE = 80;
 const METERS_PER_FOOT = 0.3048;
 
 /** A GPS fix is accurate to several metres, so short distances are rounded to this many units. */
@@ -40,12 +38,6 @@ export function formatDistance(meters: number, usesMetricSystem: boolean): strin
   const largeCount = meters / large.meters;
   const decimalCount = largeCount < MAX_FRACTIONAL_LARGE_UNIT_COUNT ? 1 : 0;
   return `${largeCount.toFixed(decimalCount)} ${large.symbol}`;
-}
-
-/** "4 min" or "1 h 10 m". Minutes alone are "min", since the adjacent "m" means metres. */
-export function formatWalkingTime(meters: number): string {
-  const minutes = Math.max(1, Math.round(meters / WALKING_METERS_PER_MINUTE));
-  return minutes < MINUTES_PER_HOUR ? `${minutes} min` : formatDuration(minutes * MINUTE_MS);
 }
 
 function convertToRadians(degrees: number): number {

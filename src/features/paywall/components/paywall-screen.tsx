@@ -9,6 +9,7 @@ import { Screen } from '@/components/screen';
 import { Skeleton } from '@/components/skeleton';
 import { TextButton } from '@/components/text-button';
 import { Radius } from '@/constants/design';
+import { PaymentFailedBanner } from '@/features/account/components/payment-failed-banner';
 import { PendingPurchaseView } from '@/features/paywall/components/pending-purchase-view';
 import { PlanPicker } from '@/features/paywall/components/plan-picker';
 import { PremiumOverview } from '@/features/paywall/components/premium-overview';
@@ -89,6 +90,7 @@ export function PaywallScreen({ reason, header }: PaywallScreenProps): ReactElem
       }
       header={header}
     >
+      <PaymentFailedBanner />
       <PremiumOverview reason={reason} />
       <PlanPicker onSelect={setPlanId} plans={plans} selectedPlanId={plan.id} />
       <TextButton isDisabled={isBusy} label="Restore purchases" onPress={restorePurchase} />

@@ -58,7 +58,12 @@ export function PlanPicker({ plans, selectedPlanId, onSelect }: PlanPickerProps)
 
 const styles = StyleSheet.create({
   plans: { gap: Spacing.xs },
-  plan: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
+  plan: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Spacing.sm,
+    paddingVertical: Spacing.sm,
+  },
   text: { flex: 1, gap: 2 },
   name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: Spacing.xs },
 });

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { FadeInView } from '@/components/fade-in-view';
-import type { IconName } from '@/components/icon';
+import { Icon, type IconName } from '@/components/icon';
 import { IconTile } from '@/components/icon-tile';
 import { Spacing } from '@/constants/design';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import type { PaywallReason } from '@/navigation/routes';
 
 const REASON_TEXT: Record<PaywallReason, { title: string; message?: string }> = {
-  upgrade: { title: 'Scan every sign, every time' },
+  upgrade: { title: 'Scan every sign,\nevery time' },
   quota: {
     title: 'Keep scanning',
     message: 'You’ve used today’s 3 free scans. They reset at midnight.',
@@ -27,25 +28,38 @@ const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
 
 export function PremiumOverview({ reason }: { reason: PaywallReason }): ReactElement {
   const { title, message } = REASON_TEXT[reason];
+  // On a small phone, the overview shrinks so that both plans stay in view.
+  const isCompact = useIsCompact();
+
   return (
-    <View style={styles.overview}>
+    <View style={isCompact ? styles.compactOverview : styles.overview}>
       <View style={styles.heading}>
         <AppText color="accent" variant="eyebrow">
           Curbsight Premium
         </AppText>
-        <AppText role="heading" variant="display">
+        <AppText role="heading" variant={isCompact ? 'headline' : 'display'}>
           {title}
         </AppText>
-        {message && <AppText color="neutral">{message}</AppText>}
+        {message && (
+          <AppText color="neutral" variant={isCompact ? 'detail' : 'body'}>
+            {message}
+          </AppText>
+        )}
       </View>
       {BENEFITS.map((benefit, index) => (
         <FadeInView accessible index={index} key={benefit.title} style={styles.benefit}>
-          <IconTile name={benefit.icon} />
+          {isCompact ? (
+            <Icon color="accent" name={benefit.icon} size={18} />
+          ) : (
+            <IconTile name={benefit.icon} />
+          )}
           <View style={styles.benefitText}>
             <AppText variant="label">{benefit.title}</AppText>
-            <AppText color="neutral" variant="caption">
-              {benefit.detail}
-            </AppText>
+            {!isCompact && (
+              <AppText color="neutral" variant="caption">
+                {benefit.detail}
+              </AppText>
+            )}
           </View>
         </FadeInView>
       ))}
@@ -55,6 +69,7 @@ export function PremiumOverview({ reason }: { reason: PaywallReason }): ReactEle
 
 const styles = StyleSheet.create({
   overview: { gap: Spacing.sm, marginBottom: Spacing.xs },
+  compactOverview: { gap: Spacing.xxs },
   heading: { gap: Spacing.xs, marginBottom: Spacing.xxs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
   benefitText: { flex: 1 },

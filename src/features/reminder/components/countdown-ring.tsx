@@ -11,7 +11,10 @@ import { useServices } from '@/services';
 
 const MIN_DIAMETER = 184;
 const WINDOW_HEIGHT_RATIO = 0.27;
-/** The text has to stay inside the ring. */
+
+// These keep the text inside the ring.
+const TIME_SIZE_RATIO_24_HOUR = 0.21;
+const TIME_SIZE_RATIO_12_HOUR = 0.155;
 const MAX_RING_FONT_SCALE = 1.4;
 
 // In units of the 100 × 100 view box.
@@ -22,19 +25,28 @@ interface CountdownRingProps {
   parkedAt: string;
   deadline: Deadline;
   now: Date;
+  isCompact: boolean;
 }
 
-export function CountdownRing({ parkedAt, deadline, now }: CountdownRingProps): ReactElement {
+export function CountdownRing({
+  parkedAt,
+  deadline,
+  now,
+  isCompact,
+}: CountdownRingProps): ReactElement {
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
   const uses24HourClock = useServices().locale.uses24HourClock();
-  const baseDiameter = Math.max(MIN_DIAMETER, height * WINDOW_HEIGHT_RATIO);
+  const baseDiameter = isCompact
+    ? MIN_DIAMETER
+    : Math.max(MIN_DIAMETER, height * WINDOW_HEIGHT_RATIO);
   const diameter = baseDiameter * Math.min(Math.max(fontScale, 1), MAX_RING_FONT_SCALE);
   const endMs = Date.parse(deadline.timestamp);
   const remainingRatio = (endMs - now.getTime()) / (endMs - Date.parse(parkedAt));
   const isOver = hasPassed(deadline.timestamp, now);
   const day = formatRelativeDay(deadline.moveBy, now);
-  const timeSize = baseDiameter * (uses24HourClock ? 0.21 : 0.155);
+  const timeSize =
+    baseDiameter * (uses24HourClock ? TIME_SIZE_RATIO_24_HOUR : TIME_SIZE_RATIO_12_HOUR);
   const textProps = { align: 'center', maxFontSizeMultiplier: MAX_RING_FONT_SCALE } as const;
 
   return (

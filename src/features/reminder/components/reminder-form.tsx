@@ -19,7 +19,8 @@ import {
   listLeadTimes,
   selectLeadTime,
 } from '@/features/reminder/lib/lead-times';
-import { useReminder } from '@/features/reminder/reminder-store';
+import { useInitialReminder } from '@/features/reminder/reminder-store';
+import { ChosenSideLabel } from '@/features/verdict/components/chosen-side-label';
 import { LowConfidenceBanner } from '@/features/verdict/components/low-confidence-banner';
 import type { Deadline } from '@/features/verdict/lib/deadlines';
 import { formatTimeAndDay, hasPassed } from '@/lib/time';
@@ -44,7 +45,7 @@ export function ReminderForm({
   const uses24HourClock = locale.uses24HourClock();
   const allowExactAlarms = useAllowExactAlarms();
   const saveMutation = useSaveReminder(scan, onSaved);
-  const reminder = useReminder(scan.id);
+  const reminder = useInitialReminder(scan.id);
   const { side, schedule } = sideVerdict;
   const [chosenDeadline, setChosenDeadline] = useState(
     reminder?.side === side ? reminder.deadline : defaultDeadline,
@@ -67,7 +68,13 @@ export function ReminderForm({
       scanId={scan.id}
     >
       {scan.isLowConfidence && <LowConfidenceBanner />}
-      <CountdownRing deadline={deadline} now={now} parkedAt={scan.takenAt} />
+      <CountdownRing
+        deadline={deadline}
+        isCompact={sideVerdict.isPaymentRequired}
+        now={now}
+        parkedAt={scan.takenAt}
+      />
+      <ChosenSideLabel align="center" scan={scan} />
       <DeadlinePicker
         deadline={deadline}
         now={now}

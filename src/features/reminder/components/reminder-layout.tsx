@@ -6,7 +6,7 @@ import { ScreenHeader } from '@/components/screen-header';
 import { TextButton } from '@/components/text-button';
 import { useShowToast } from '@/components/toast';
 import { useReminderActions } from '@/features/reminder/hooks/use-reminder-actions';
-import { useReminder } from '@/features/reminder/reminder-store';
+import { useInitialReminder } from '@/features/reminder/reminder-store';
 import { useRootNavigation } from '@/navigation/routes';
 
 interface ReminderLayoutProps {
@@ -19,7 +19,7 @@ interface ReminderLayoutProps {
 export function ReminderLayout({ scanId, action, children }: ReminderLayoutProps): ReactElement {
   const navigation = useRootNavigation();
   const showToast = useShowToast();
-  const reminder = useReminder(scanId);
+  const reminder = useInitialReminder(scanId);
   const { cancelReminder } = useReminderActions();
 
   function handleCancel(): void {

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import type { Side } from '@/api/types';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
-import { useReminder } from '@/features/reminder/reminder-store';
+import { type Reminder, useReminder } from '@/features/reminder/reminder-store';
 import { formatDeadline } from '@/features/verdict/lib/deadlines';
+import { usePermission } from '@/hooks/use-permission';
 import { formatTimeAndDay, hasPassed } from '@/lib/time';
 import { useRootNavigation } from '@/navigation/routes';
-import { useServices } from '@/services';
+import { type PermissionStatus, useServices } from '@/services';
 
 interface ReminderRowProps {
   scanId: string;
@@ -26,26 +27,30 @@ export function ReminderRow({
   const navigation = useRootNavigation();
   const uses24HourClock = useServices().locale.uses24HourClock();
   const reminder = useReminder(scanId);
+  const permission = usePermission('notifier');
   if (!reminder) {
     return null;
   }
   const { fireAt } = reminder.leadTime;
   const alertTime = formatTimeAndDay(fireAt, now, uses24HourClock);
-  const isForOtherSide = reminder.side !== side;
+  const warning = findWarning(reminder, side, permission.status);
 
   return (
     <ListGroup>
       <ListRow
-        icon={isForOtherSide ? 'warning' : 'alarm'}
+        icon={warning ? 'warning' : 'alarm'}
         onPress={isReadOnly ? undefined : () => navigation.navigate('Reminder', { scanId })}
-        subtitle={
-          isForOtherSide
-            ? `Set for the ${reminder.side} side, not this one`
-            : formatDeadline(reminder.deadline, now, uses24HourClock)
-        }
+        subtitle={warning ?? formatDeadline(reminder.deadline, now, uses24HourClock)}
         title={`${hasPassed(fireAt, now) ? 'Reminded' : 'Reminder'} at ${alertTime}`}
-        tone={isForOtherSide ? 'danger' : 'accent'}
+        tone={warning ? 'danger' : 'accent'}
       />
     </ListGroup>
   );
+}
+
+function findWarning(reminder: Reminder, side: Side, permission?: PermissionStatus): string | null {
+  if (reminder.side !== side) {
+    return `Set for the ${reminder.side} side, not this one`;
+  }
+  return permission && permission !== 'granted' ? 'Can’t alert you: notifications are off' : null;
 }

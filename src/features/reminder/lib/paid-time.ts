@@ -12,10 +12,7 @@ export function createPaidDeadline(timestamp: string, postedDeadline: Deadline):
 }
 
 /** Returns `scan` with the reminder's side ending at the time paid for, if that is earlier. */
-export function applyPaidTime(scan: ScanDetail, reminder: Reminder | undefined): ScanDetail {
-  if (!reminder) {
-    return scan;
-  }
+export function applyPaidTime(scan: ScanDetail, reminder: Reminder): ScanDetail {
   const { timestamp, reason } = reminder.deadline;
   const sides = scan.sides.map((sideVerdict) =>
     sideVerdict.side === reminder.side && moment(timestamp).isBefore(sideVerdict.parkUntil)

@@ -31,6 +31,7 @@ export function PanelRow({ scanId, panel, details, ...rowProps }: PanelRowProps)
         navigation.navigate('Photo', { scanId, box: panel.box, title: rowProps.title, signText })
       }
       subtitle={details.join('\n')}
+      trailing={false}
     >
       {signText && (
         <AppText color="neutral" variant="footnote">

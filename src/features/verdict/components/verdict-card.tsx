@@ -5,7 +5,7 @@ import type { Side } from '@/api/types';
 import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
 import { type ColorName, Radius, Spacing } from '@/constants/design';
-import { SIDE_LABELS } from '@/features/verdict/lib/sides';
+import { describeSide } from '@/features/verdict/lib/sides';
 import {
   STATUS_BADGES,
   type VerdictStatus,
@@ -16,12 +16,18 @@ import { useTheme } from '@/hooks/use-theme';
 /** Below this window width, a deadline in the display size does not fit on one line. */
 const MIN_DISPLAY_WIDTH = 360;
 
-const STATUS_STYLES: Record<VerdictStatus, { icon: IconName; fill?: ColorName }> = {
+interface CardStyle {
+  icon: IconName;
+  fill?: ColorName;
+}
+
+const UNCERTAIN_STYLE: CardStyle = { icon: 'help-circle' };
+const STATUS_STYLES: Record<VerdictStatus, CardStyle> = {
   yes: { icon: 'checkmark-circle', fill: 'successFill' },
   yes_limited: { icon: 'time', fill: 'warningFill' },
   no: { icon: 'close-circle', fill: 'dangerFill' },
   expired: { icon: 'alert-circle' },
-  unsigned: { icon: 'help-circle' },
+  unsigned: UNCERTAIN_STYLE,
 };
 
 interface VerdictCardProps {
@@ -35,9 +41,9 @@ export function VerdictCard({ summary, side, isLowConfidence }: VerdictCardProps
   const { width } = useWindowDimensions();
   const { status, headline, suffix, details } = summary;
   const { label, tone } = STATUS_BADGES[status];
+  const isPermissive = status === 'yes' || status === 'yes_limited';
   // A solid green or amber card reads as permission at a glance, so a doubtful one is outlined.
-  const isDoubtful = isLowConfidence && (status === 'yes' || status === 'yes_limited');
-  const { icon, fill } = STATUS_STYLES[isDoubtful ? 'unsigned' : status];
+  const { icon, fill } = isPermissive && isLowConfidence ? UNCERTAIN_STYLE : STATUS_STYLES[status];
   const textColor = fill ? 'onStatusFill' : 'text';
   const labelColor = fill ? 'onStatusFill' : tone;
   const cardColors = {
@@ -53,17 +59,31 @@ export function VerdictCard({ summary, side, isLowConfidence }: VerdictCardProps
           {label}
         </AppText>
       </View>
-      <AppText color={textColor} variant={width < MIN_DISPLAY_WIDTH ? 'headline' : 'display'}>
-        {headline}
-        {suffix && <AppText color={textColor} variant="title">{` ${suffix}`}</AppText>}
-      </AppText>
-      {(side === 'both' ? details : [`${SIDE_LABELS[side]} of the pole`, ...details]).map(
-        (detail) => (
-          <AppText color={textColor} key={detail} style={styles.detail}>
-            {detail}
+      <View style={styles.sentence}>
+        <AppText
+          color={textColor}
+          style={styles.phrase}
+          variant={width < MIN_DISPLAY_WIDTH ? 'headline' : 'display'}
+        >
+          {suffix ? `${headline} ` : headline}
+        </AppText>
+        {suffix && (
+          <AppText color={textColor} style={styles.phrase} variant="title">
+            {suffix}
           </AppText>
-        ),
+        )}
+      </View>
+      {side !== 'both' && (
+        <AppText color={textColor} style={styles.side}>
+          {describeSide(side)}
+          {isPermissive && ' only'}
+        </AppText>
       )}
+      {details.map((detail) => (
+        <AppText color={textColor} key={detail} style={styles.detail}>
+          {detail}
+        </AppText>
+      ))}
     </View>
   );
 }
@@ -77,5 +97,8 @@ const styles = StyleSheet.create({
     marginBottom: Spacing.xs,
   },
   label: { flex: 1, fontWeight: '800' },
+  sentence: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  phrase: { flexShrink: 1 },
+  side: { fontWeight: '700' },
   detail: { fontWeight: '500' },
 });

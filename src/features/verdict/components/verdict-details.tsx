@@ -7,8 +7,7 @@ import { Disclaimer } from '@/components/disclaimer';
 import { FadeInView } from '@/components/fade-in-view';
 import { Section } from '@/components/section';
 import { ReminderRow } from '@/features/reminder/components/reminder-row';
-import { applyPaidTime } from '@/features/reminder/lib/paid-time';
-import { useReminder } from '@/features/reminder/reminder-store';
+import { usePaidScan } from '@/features/reminder/hooks/use-paid-scan';
 import { LowConfidenceBanner } from '@/features/verdict/components/low-confidence-banner';
 import { RuleList } from '@/features/verdict/components/rule-list';
 import { SidePicker } from '@/features/verdict/components/side-picker';
@@ -36,7 +35,7 @@ export function VerdictDetails({
 }: VerdictDetailsProps): ReactElement {
   const now = useNow();
   const uses24HourClock = useServices().locale.uses24HourClock();
-  const paidScan = applyPaidTime(scan, useReminder(scan.id));
+  const paidScan = usePaidScan(scan);
   const sideVerdict = findSideVerdict(scan, side);
   const isRecent = isRecentScan(scan, now);
 
@@ -70,7 +69,7 @@ export function VerdictDetails({
       )}
       <ReminderRow isReadOnly={isReadOnly} now={now} scanId={scan.id} side={side} />
       <FadeInView index={1}>
-        <Section title="On this pole">
+        <Section title="On this pole · tap to zoom">
           <RuleList now={now} scan={scan} />
         </Section>
       </FadeInView>

@@ -46,10 +46,13 @@ export function ZoomablePhoto({
     transform.set(withTiming({ ...target }, { duration: Motion.fadeMs }));
   }, [box, isLoaded, isPanelFocused, layout, transform]);
 
-  const pinchGesture = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    transform.set(zoomTransform(transform.get(), scaleChange, { x: focalX, y: focalY }, layout));
-  });
+  const pinchGesture = Gesture.Pinch()
+    .withTestId('photo-pinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      transform.set(zoomTransform(transform.get(), scaleChange, { x: focalX, y: focalY }, layout));
+    });
   const panGesture = Gesture.Pan()
+    .withTestId('photo-pan')
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = transform.get();

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 
 import type { ScanDetail, Side } from '@/api/types';
+import { usePaidScan } from '@/features/reminder/hooks/use-paid-scan';
+import { describeSide } from '@/features/verdict/lib/sides';
 import {
   STATUS_BADGES,
   summarizeVerdict,
@@ -21,10 +23,17 @@ const STATUS_HAPTICS: Record<VerdictStatus, HapticFeedback> = {
 /** Marks the verdict, and each change of it, with a haptic and a screen reader announcement. */
 export function useVerdictFeedback(scan: ScanDetail, side: Side): void {
   const { haptics, locale } = useServices();
-  const { status, headline } = summarizeVerdict(scan, side, useNow(), locale.uses24HourClock());
+  const now = useNow();
+  const paidScan = usePaidScan(scan);
+  const { status, headline } = summarizeVerdict(paidScan, side, now, locale.uses24HourClock());
   const feedback = status === 'yes' && scan.isLowConfidence ? 'warning' : STATUS_HAPTICS[status];
-  const warning = scan.isLowConfidence ? 'Sign unclear. ' : '';
+  const sentences = [
+    scan.isLowConfidence && 'Sign unclear',
+    describeSide(side),
+    STATUS_BADGES[status].label,
+    headline,
+  ];
 
   useEffect(() => haptics.playFeedback(feedback), [haptics, feedback]);
-  useAnnouncement(`${warning}${STATUS_BADGES[status].label}. ${headline}`);
+  useAnnouncement(sentences.filter(Boolean).join('. '));
 }

@@ -7,7 +7,7 @@ import { DAYS_PER_WEEK, formatTime, MINUTES_PER_HOUR } from '@/lib/time';
 
 const LAST_WEEK_OF_MONTH = -1;
 /** Two consecutive days are listed; three or more become a range. */
-const MIN_DAY_RANGE_LENGTH = 3;
+const MIN_RANGE_LENGTH = 3;
 const EVEN_DATE_COUNT = 15;
 
 /** "No stopping", "2 hour parking" or "Paid parking, 90 minute limit". */
@@ -36,8 +36,7 @@ export function formatRuleTitle({ kind, maxMinutes, permitZone }: ScanRule): str
 export function formatRuleWindow(rule: ScanRule, uses24HourClock: boolean): string {
   const recurrence = [
     rule.weeksOfMonth?.map(formatWeekOfMonth).join(' & '),
-    formatWeekdays(rule.days),
-    rule.includesHolidays && '& holidays',
+    formatWeekdays(rule),
     formatHours(rule, uses24HourClock),
   ];
   const parts = [
@@ -73,25 +72,31 @@ function splitZones(permitZone: string): string[] {
   return permitZone.split(',').map((zone) => zone.trim());
 }
 
-function formatWeekdays(days: number[]): string | null {
+function formatWeekdays({ days, includesHolidays }: ScanRule): string | null {
   if (days.length === DAYS_PER_WEEK) {
     return null;
   }
   // Sunday becomes 7, so that a week reads from Monday.
   const isoDays = days.map((day) => day || DAYS_PER_WEEK).sort();
+  const weekdays = formatRanges(isoDays, (day) => moment.weekdaysShort(day % DAYS_PER_WEEK));
+  return [weekdays, includesHolidays && 'holidays'].filter(Boolean).join(' & ');
+}
+
+/** Lists ascending `values`, and shortens each run of consecutive ones to a range. */
+function formatRanges(values: number[], formatValue: (value: number) => string): string {
   const runs: number[][] = [];
-  for (const day of isoDays) {
+  for (const value of values) {
     const run = runs.at(-1);
-    if (run?.at(-1) === day - 1) {
-      run.push(day);
+    if (run?.at(-1) === value - 1) {
+      run.push(value);
     } else {
-      runs.push([day]);
+      runs.push([value]);
     }
   }
   return runs
-    .map((run) => run.map((day) => moment.weekdaysShort(day % DAYS_PER_WEEK)))
+    .map((run) => run.map(formatValue))
     .flatMap((names) =>
-      names.length < MIN_DAY_RANGE_LENGTH ? names : `${names.at(0)}–${names.at(-1)}`,
+      names.length < MIN_RANGE_LENGTH ? names : `${names.at(0)}–${names.at(-1)}`,
     )
     .join(', ');
 }
@@ -112,7 +117,7 @@ function formatDaysOfMonth(dates: number[]): string {
   if (dates.length >= EVEN_DATE_COUNT && parities.size === 1) {
     return parities.has(0) ? 'Even dates' : 'Odd dates';
   }
-  return `${dates.map(formatOrdinal).join(', ')} of the month`;
+  return `${formatRanges(dates, formatOrdinal)} of the month`;
 }
 
 function formatOrdinal(value: number): string {

@@ -60,8 +60,8 @@ export function summarizeVerdict(
       headline: deadline ? 'Deadline passed' : 'Over 7 days old',
       suffix: deadline ? `at ${formatTime(deadline.timestamp)}` : undefined,
       details: [
-        `This was ${VERDICT_BADGES[verdict].label} when you scanned it`,
-        'Still parked here? Move your car or scan again',
+        `Was ${VERDICT_BADGES[verdict].label} when scanned`,
+        'Move your car, or scan again',
       ],
     };
   }
@@ -94,11 +94,11 @@ function describeProhibition(
       ? describePermitZones(requiredPermitZones)
       : MOVE_REASON_TEXT[moveReason ?? 'no_parking'].title;
   if (allowedFrom === null) {
-    return { headline, details: ['No end within 7 days'] };
+    return { headline, details: ['All day, all week'] };
   }
   // Another prohibition may have started since, so a past end is no permission.
   const detail = hasPassed(allowedFrom, now)
-    ? 'This verdict is out of date. Scan again before you park'
+    ? 'Out of date: scan again before you park'
     : `Allowed from ${formatTime(allowedFrom)}`;
   return { headline, details: [detail] };
 }
