@@ -3,6 +3,7 @@
 from pathlib import Path
 
 from pydantic import AwareDatetime, Field, SecretStr
+from pydantic_settings import SettingsConfigDict
 
 from curbsight.clock import get_system_time
 from curbsight.config import RateLimit, SecretKey, Settings
@@ -11,6 +12,8 @@ SERVER_DIRECTORY = Path(__file__).parent.parent
 
 
 class DevSettings(Settings):
+    model_config = SettingsConfigDict(env_file=SERVER_DIRECTORY / ".env")
+
     database_url: str = "mysql+pymysql://root@127.0.0.1:3306/curbsight_dev"
     redis_url: str = "redis://127.0.0.1:6379/0"
     redis_key_prefix: str = "curbsight_dev:"

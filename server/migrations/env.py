@@ -3,10 +3,11 @@
 from typing import Literal
 
 from alembic import context
+from sqlalchemy import NullPool, create_engine
 
 import curbsight.api  # noqa: F401 (importing the routes registers every model)
 from curbsight.config import DatabaseSettings
-from curbsight.database import Base, UtcDateTime, create_database_engine
+from curbsight.database import Base, UtcDateTime
 
 
 def render_item(_kind: str, item: object, _context: object) -> str | Literal[False]:
@@ -15,9 +16,7 @@ def render_item(_kind: str, item: object, _context: object) -> str | Literal[Fal
 
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
-engine = create_database_engine(database_url)
-with engine.connect() as connection:
+with create_engine(database_url, poolclass=NullPool).connect() as connection:
     context.configure(connection, target_metadata=Base.metadata, render_item=render_item)
     with context.begin_transaction():
         context.run_migrations()
-engine.dispose()

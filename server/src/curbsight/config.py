@@ -68,7 +68,7 @@ class Settings(DatabaseSettings):
 
     code_limit_per_address: RateLimit = "5/hour"
     code_limit_per_client: RateLimit = "60/hour"
-    upload_limit_per_user: RateLimit = "30/minute"
+    upload_limit_per_user: RateLimit = "60/minute"
     receipt_limit_per_user: RateLimit = "20/minute"
 
     smtp: SmtpSettings = SmtpSettings()

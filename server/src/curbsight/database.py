@@ -18,9 +18,11 @@ from sqlalchemy import (
     event,
 )
 from sqlalchemy.dialects.mysql import DATETIME
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, declared_attr
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Frees a thread whose server vanished without closing the connection.
+STATEMENT_TIMEOUT_SECONDS = 30
 POOL_SIZE = 10
 MAX_ENUM_VALUE_LENGTH = 32
 QUOTED_TEXT = re.compile("'.*'", re.DOTALL)
@@ -62,15 +64,22 @@ class Base(DeclarativeBase):
             values_callable=_list_enum_values,
         ),
     }
-    # The default collations ignore accents, which would make josé@ and jose@ one account.
-    # Declare composite indexes after the model, with Index(), so that these options are inherited.
-    __table_args__: Any = {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}  # noqa: RUF012
+
+    # Declare composite indexes after the model, with Index(), so that it inherits these options.
+    @declared_attr.directive
+    @classmethod
+    def __table_args__(cls) -> dict[str, str]:
+        # The default collations ignore accents, which would make josé@ and jose@ one account.
+        return {"mysql_charset": "utf8mb4", "mysql_collate": "utf8mb4_bin"}
 
 
 def create_database_engine(database_url: str) -> Engine:
     engine = create_engine(
         database_url,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "read_timeout": STATEMENT_TIMEOUT_SECONDS,
+        },
         # A read that follows a row lock must see what the lock's previous holder committed.
         isolation_level="READ COMMITTED",
         pool_size=POOL_SIZE,

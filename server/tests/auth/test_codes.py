@@ -138,7 +138,10 @@ def test_one_client_is_rate_limited_across_addresses(client, settings):
     assert [response.status_code for response in responses] == [204, 204, 429]
 
 
-@pytest.mark.parametrize("email", ["", "driver", "a@b", "a@example.org\r\nBcc: b@example.org"])
+@pytest.mark.parametrize(
+    "email",
+    ["", "driver", "a@b", "a@example.org\r\nBcc: b@example.org", "=?utf-8?q?a?=@example.org"],
+)
 def test_invalid_address_is_refused(client, email):
     assert get_error(request_code(client, email)) == (422, "invalid_request", "email")
 

@@ -24,7 +24,6 @@ from tests.support.servers import LOOPBACK_HOST, TIMEOUT_SECONDS, run_api
 def settings():
     with create_temporary_settings() as settings:
         settings.scan_wait_seconds = TIMEOUT_SECONDS
-        settings.upload_limit_per_user = "100/minute"
         yield settings
 
 

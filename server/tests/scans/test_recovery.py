@@ -1,6 +1,8 @@
 import sys
+from unittest.mock import patch
 
 import pytest
+from kombu.exceptions import OperationalError
 
 from curbsight.scans.recovery import (
     MAX_ANALYSIS_DURATION,
@@ -19,6 +21,16 @@ def test_scan_whose_message_was_lost_is_queued_again(account, services, clock, p
     paused_queue.run_next_scan()
 
     assert account.get_scan(scan["id"])["status"] == "done"
+
+
+def test_scan_that_could_not_be_enqueued_is_recovered(account, services, clock):
+    with patch.object(services.scan_queue, "enqueue_scan", side_effect=OperationalError):
+        assert account.upload_scan().status_code == 503
+    clock.now += STALL_TIMEOUT
+
+    recover_stalled_scans(services)
+
+    assert [scan["status"] for scan in account.list_scans()] == ["done"]
 
 
 def test_recent_scan_is_not_queued_again(account, services, paused_queue):

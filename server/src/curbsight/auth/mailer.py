@@ -1,6 +1,5 @@
 """Delivers sign-in codes."""
 
-import logging
 from datetime import timedelta
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
@@ -11,8 +10,6 @@ import aiosmtplib
 from curbsight.auth.codes import CODE_LIFETIME
 from curbsight.config import SmtpSettings
 from curbsight.errors import ApiError, ErrorCode
-
-logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SECONDS = 10
 
@@ -30,8 +27,6 @@ class SmtpMailer:
         try:
             await aiosmtplib.send(
                 _build_message(settings.sender, email, code),
-                # Given explicitly, because a header parser would decode "=?utf-8?...?=" in it.
-                recipients=[email],
                 hostname=settings.host,
                 port=settings.port,
                 username=settings.username,
@@ -41,11 +36,9 @@ class SmtpMailer:
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except aiosmtplib.SMTPException as error:
-            # The error's text can quote the recipient.
-            logger.error("SMTP delivery failed with %s", type(error).__name__)
-            raise ApiError(
-                ErrorCode.SERVICE_UNAVAILABLE, "The code could not be sent. Retry the request."
-            ) from None
+            # The message is logged, and the error's own text can quote the recipient.
+            message = f"SMTP delivery failed with {type(error).__name__}. Retry the request."
+            raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, message) from None
 
 
 def _build_message(sender: str, recipient: str, code: str) -> EmailMessage:

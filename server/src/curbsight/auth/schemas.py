@@ -8,7 +8,17 @@ from curbsight.users.models import MAX_EMAIL_LENGTH
 # Longer than a code, so that a mistyped code is reported as wrong rather than as malformed.
 MAX_CODE_INPUT_LENGTH = 32
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower), Field(max_length=MAX_EMAIL_LENGTH)]
+
+def _normalize_email(email: str) -> str:
+    # Mail software decodes an RFC 2047 encoded word, which would change the recipient.
+    if "=?" in email:
+        raise ValueError("must not contain an encoded word")
+    return email.lower()
+
+
+EmailAddress = Annotated[
+    EmailStr, AfterValidator(_normalize_email), Field(max_length=MAX_EMAIL_LENGTH)
+]
 
 
 class CodeRequest(CamelModel):

@@ -29,6 +29,7 @@ def find_spot(session: Session, user: User, now: datetime) -> Spot | None:
         Scan.user_id == user.id,
         Scan.status == ScanStatus.DONE,
         Scan.taken_at > scan.taken_at,
+        Scan.lat.is_(None),
     )
     return serialize_row(
         scan,

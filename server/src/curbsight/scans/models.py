@@ -80,9 +80,7 @@ class Scan(Base):
     sides: Mapped[list[dict[str, Any]]] = mapped_column(JSON, default=list, deferred=True)
     unread_panels: Mapped[list[dict[str, Any]]] = mapped_column(JSON, default=list, deferred=True)
 
-    rules: Mapped[list[SignRule]] = relationship(
-        order_by=SignRule.position, cascade="all, delete-orphan", passive_deletes=True
-    )
+    rules: Mapped[list[SignRule]] = relationship(cascade="all, delete-orphan", passive_deletes=True)
     reminder: Mapped[Reminder | None] = relationship(
         cascade="all, delete-orphan", passive_deletes=True
     )

@@ -12,7 +12,7 @@ from curbsight.services import Services
 logger = logging.getLogger(__name__)
 
 # A scan that is merely slow is also queued again; the second message then finds nothing to do.
-STALL_TIMEOUT = timedelta(seconds=15)
+STALL_TIMEOUT = timedelta(seconds=10)
 # Stops a photo that crashes its worker from crashing every worker in turn.
 MAX_ATTEMPT_COUNT = 3
 MAX_ANALYSIS_DURATION = timedelta(minutes=5)

@@ -36,5 +36,7 @@ def serialize_scan_summary(scan: Scan, now: datetime) -> ScanSummary:
 
 def serialize_scan_detail(scan: Scan, now: datetime) -> ScanDetail:
     reminder = scan.reminder and serialize_reminder(scan.reminder, scan.timezone, now)
-    rules = [serialize_row(rule, ScanRule, scan.timezone) for rule in scan.rules]
+    # Not an ORDER BY: joined rows carry the scan's JSON, which can overflow MySQL's sort buffer.
+    sorted_rules = sorted(scan.rules, key=lambda rule: rule.position)
+    rules = [serialize_row(rule, ScanRule, scan.timezone) for rule in sorted_rules]
     return serialize_row(scan, ScanDetail, scan.timezone, reminder=reminder, rules=rules)
