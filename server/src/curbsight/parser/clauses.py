@@ -43,6 +43,8 @@ class TimeLimit:
     is_metered: bool = False
     # "30 MINUTE LIMIT" can end a loading zone's text; "30 MINUTE PARKING" cannot.
     is_qualifier: bool = False
+    # Whether the unit was not read.
+    is_ambiguous: bool = False
 
 
 @dataclass(frozen=True)

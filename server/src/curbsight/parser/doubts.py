@@ -12,6 +12,7 @@ from curbsight.parser.clauses import (
     Heading,
     Marker,
     PermitExemption,
+    TimeLimit,
     TimeRange,
     Unexplained,
 )
@@ -117,7 +118,9 @@ def _find_qualifier_doubts(regulation: Regulation) -> Iterator[Doubt]:
             for token in tokens
         ):
             yield Doubt.UNKNOWN_QUALIFIER
-        if set(regulation.get_clauses(PermitExemption)) == {PermitExemption(is_explicit=False)}:
+        if regulation.max_minutes and set(regulation.get_clauses(PermitExemption)) == {
+            PermitExemption(is_explicit=False)
+        }:
             yield Doubt.UNKNOWN_QUALIFIER
     elif regulation.prohibitions == {Heading.RESERVED_FOR_UNKNOWN}:
         yield Doubt.UNKNOWN_QUALIFIER
@@ -138,6 +141,8 @@ def _find_schedule_doubts(regulation: Regulation) -> Iterator[Doubt]:
         or (regulation.schedule and regulation.kind is None)
     ):
         yield Doubt.INCOMPLETE_SCHEDULE
+    if any(limit.is_ambiguous for limit in regulation.get_clauses(TimeLimit)):
+        yield Doubt.IMPLAUSIBLE_HOURS
     max_minutes = _MAX_CLEANING_MINUTES if is_cleaning else _MAX_WINDOW_MINUTES
     for hours in regulation.get_clauses(TimeRange):
         minutes = measure_duration(hours.start_minute, hours.end_minute)

@@ -16,11 +16,13 @@ _QUANTITY_PATTERN = re.compile(
     r"""
     ((?<![A-Z])|(?<=TO))
     ([0-9OILZSGB]{1,2}(:[0-9O]{2})?|H)
-    (?=[ ]?([AP]M|HOUR|HRS?\b|MIN))
+    (?=[ ]?(HOUR|MINUTE|(AM|PM|HRS?|MINS?)(TO|[^A-Z]|$)))
     """,
     re.VERBOSE,
 )
 _ABBREVIATION_DOT_PATTERN = re.compile(r"(?<![0-9])\.|\.(?![0-9])")
+# "7 P M", but not the M-F of "7P M-F".
+_SPACED_MERIDIEM_PATTERN = re.compile(r"(?<=[0-9]) ?([AP]) M\b(?! ?- ?[A-Z])")
 _RUN_PATTERN = re.compile(r"(?:[A-Z0-9]|(?<=[0-9])[:.](?=[0-9]))+|[-/&,#$]")
 
 
@@ -32,6 +34,7 @@ def split_runs(line: str) -> list[str]:
     text = text.upper().translate(_PUNCTUATION)
     text = _NUMBER_PATTERN.sub(_restore_digits, text)
     text = _ABBREVIATION_DOT_PATTERN.sub("", text)
+    text = _SPACED_MERIDIEM_PATTERN.sub(r"\1M", text)
     text = _QUANTITY_PATTERN.sub(_restore_digits, text)
     return _RUN_PATTERN.findall(text)
 

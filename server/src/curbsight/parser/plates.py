@@ -10,8 +10,9 @@ from curbsight.parser.clauses import (
     Marker,
     PermitExemption,
     ScheduleClause,
+    TimeLimit,
 )
-from curbsight.parser.regulation import Regulation
+from curbsight.parser.regulation import BANS, Regulation
 from curbsight.parser.sign import Sign, parse_sign
 from curbsight.signs.panel import Box, Panel
 
@@ -32,44 +33,54 @@ def assemble_signs(panels: Sequence[Panel]) -> list[Sign]:
 
 
 def _find_upper_sign(signs: Sequence[Sign], box: Box) -> int | None:
-    """Return the index of the last sign in the same column as `box`."""
+    """Return the index of the sign directly above `box`."""
     for index in reversed(range(len(signs))):
-        upper_box = signs[index].panel.box
-        if upper_box.x <= box.x + box.width / 2 <= upper_box.x + upper_box.width:
-            return index
+        upper = signs[index].panel.box
+        overlap = min(upper.x + upper.width, box.x + box.width) - max(upper.x, box.x)
+        if overlap > min(upper.width, box.width) / 2:
+            gap = box.y - (upper.y + upper.height)
+            return index if gap < max(upper.height, box.height) else None
     return None
 
 
 def _continues_sign(lower: Sign, upper: Sign) -> bool:
     above, below = upper.regulations[-1], lower.regulations[0]
-    if above.has_clause(Marker.OTHER_SIGN) or below.has_clause(Marker.OTHER_SIGN):
+    if not above.clauses or Marker.OTHER_SIGN in above.clauses + below.clauses:
         return False
-    return _is_header(above, below) or (above.kind is not None and _is_plate(below))
+    if above.has_type(Arrow) and below.has_type(Arrow):
+        return False
+    return _is_header(above, below) or (above.kind is not None and _is_plate(below, above))
 
 
 def _is_header(above: Regulation, below: Regulation) -> bool:
-    """Detect a lone TOW-AWAY, or a lone NO PARKING above the reason for it."""
-    if any(isinstance(clause, ScheduleClause | Arrow | Condition) for clause in above.clauses):
+    """Return whether `above` is unfinished, and `below` can finish it."""
+    if above.clauses[-1] is Marker.EXCEPT:
+        return True
+    if above.has_type(ScheduleClause | Arrow | Condition) or not (below.kind or below.schedule):
         return False
-    if not above.headings:
-        return above.has_clause(Marker.TOW_AWAY) and bool(below.kind or below.schedule)
-    is_reason = below.is_prohibition and not below.has_clause(*_BAN_HEADINGS)
-    return set(above.headings) <= _BAN_HEADINGS and is_reason
+    if above.is_prohibition:
+        is_reason = below.is_prohibition and not below.has_clause(*_BAN_HEADINGS)
+        return set(above.headings) <= _BAN_HEADINGS and is_reason
+    if above.has_type(TimeLimit):
+        return not below.has_type(TimeLimit) and not below.has_clause(*BANS)
+    return not above.headings and above.has_clause(Marker.TOW_AWAY, Marker.PARKING)
 
 
-def _is_plate(regulation: Regulation) -> bool:
-    """Detect an arrow, an exemption, a reason or a schedule with no regulation of its own."""
-    if regulation.headings == [Heading.STREET_CLEANING] and not regulation.schedule:
-        return True
-    if regulation.headings:
-        return False
-    modifier_types = ScheduleClause | Condition | Exemption | PermitExemption
-    if any(isinstance(clause, modifier_types) for clause in regulation.clauses):
-        return True
+def _is_plate(below: Regulation, above: Regulation) -> bool:
+    """Return whether `below` only qualifies `above`, and states no rule of its own."""
+    if below.headings:
+        is_reason = below.headings == [Heading.STREET_CLEANING]
+        names_same_users = (
+            set(below.headings) == {Heading.RESERVED} <= above.prohibitions and not above.schedule
+        )
+        return (is_reason or names_same_users) and not below.schedule
+    if below.schedule:
+        # A second set of hours belongs to another sign, whose heading was missed.
+        is_repeated = set(map(type, below.schedule)) & set(map(type, above.schedule))
+        return not is_repeated and not (above.is_prohibition and below.has_clause(Marker.PARKING))
     # An arrow beside other words points the way to something else.
-    return bool(regulation.clauses) and all(
-        isinstance(clause, Arrow) or clause is Marker.OTHER_TIMES for clause in regulation.clauses
-    )
+    is_arrow_plate = set(map(type, below.clauses)) == {Arrow}
+    return is_arrow_plate or below.has_type(Condition | Exemption | PermitExemption)
 
 
 def _join_panels(upper: Panel, lower: Panel) -> Panel:

@@ -1,6 +1,7 @@
 """The clauses of one regulation, and the kind of rule that they add up to."""
 
 from dataclasses import dataclass
+from types import UnionType
 from typing import TypeVar
 
 from curbsight.parser.clauses import (
@@ -40,6 +41,9 @@ class Regulation:
 
     def get_clauses(self, clause_type: type[ClauseType]) -> list[ClauseType]:
         return [clause for clause in self.clauses if isinstance(clause, clause_type)]
+
+    def has_type(self, clause_type: type | UnionType) -> bool:
+        return any(isinstance(clause, clause_type) for clause in self.clauses)
 
     def has_clause(self, *clauses: Clause) -> bool:
         return any(clause in self.clauses for clause in clauses)
@@ -99,7 +103,7 @@ class Regulation:
             return RuleKind.PERMIT
         if self.has_clause(Heading.PARKING_PERMITTED):
             return RuleKind.NO_PARKING if self.schedule else RuleKind.OTHER
-        if any(isinstance(clause, ScheduleClause | Condition) for clause in self.clauses):
+        if self.has_type(ScheduleClause | Condition):
             return RuleKind.TOW_AWAY if self.has_clause(Marker.TOW_AWAY) else None
         return RuleKind.OTHER if self.has_clause(Marker.PARKING_POSITION) else None
 

@@ -5,10 +5,10 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import lru_cache
 
-from rapidfuzz import process
+from rapidfuzz import fuzz, process
 from rapidfuzz.distance import OSA
 
-from curbsight.parser.vocabulary import CANONICAL_WORDS
+from curbsight.parser.vocabulary import CANONICAL_WORDS, PHRASES_BY_KIND, TokenKind
 
 NUMBER_PATTERN = re.compile(r"[0-9]+([:.][0-9]+)?")
 
@@ -16,6 +16,23 @@ NUMBER_PATTERN = re.compile(r"[0-9]+([:.][0-9]+)?")
 _MIN_CORRECTED_LENGTH = 5
 _CORRECTABLE_WORDS = [word for word in CANONICAL_WORDS if len(word) >= _MIN_CORRECTED_LENGTH]
 _MAX_WORD_LENGTH = max(map(len, CANONICAL_WORDS)) + 1
+
+# Phrases that fill a line, and are distinctive enough to survive several wrong letters.
+_HEADINGS = {
+    phrase.replace(" ", ""): phrase.split()
+    for kind in (
+        TokenKind.NO_PARKING,
+        TokenKind.NO_STOPPING,
+        TokenKind.STREET_CLEANING,
+        TokenKind.TOW_AWAY,
+        TokenKind.SCHOOL_DAYS,
+        TokenKind.REMARK,
+    )
+    for phrase in PHRASES_BY_KIND[kind]
+    if " " in phrase
+}
+# In percent: about one wrong letter in five.
+_MIN_HEADING_SIMILARITY = 80
 
 # A run is split into the words with the lowest total cost. Two exact words beat one correction,
 # so ZONE5 is not ZONES; a correction beats an unknown word of four letters or more.
@@ -48,6 +65,18 @@ def split_words(run: str) -> tuple[Word, ...]:
         if candidates:
             best_splits[end] = min(candidates, key=lambda candidate: candidate[0])
     return best_splits[len(run)][1] if len(run) in best_splits else (Word(run),)
+
+
+def correct_heading(runs: list[str]) -> list[str] | None:
+    """Return the words of the phrase of which `runs`, a whole line, is a damaged reading."""
+    letters = "".join(runs)
+    if not letters.isalpha() or letters in _HEADINGS or all(run in CANONICAL_WORDS for run in runs):
+        return None
+    candidates = [text for text in _HEADINGS if text[0] == letters[0] and len(text) >= len(letters)]
+    match = process.extractOne(
+        letters, candidates, scorer=fuzz.ratio, score_cutoff=_MIN_HEADING_SIMILARITY
+    )
+    return _HEADINGS[match[0]] if match else None
 
 
 def find_similar_word(text: str, spellings: Iterable[str]) -> str | None:

@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from curbsight.parser.normalization import split_runs
 from curbsight.parser.short_words import correct_short_words
-from curbsight.parser.spelling import NUMBER_PATTERN, split_words
+from curbsight.parser.spelling import NUMBER_PATTERN, correct_heading, split_words
 from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import CANONICAL_WORDS, KINDS_BY_PHRASE, TokenKind
 from curbsight.signs.panel import Panel, Symbol, SymbolKind, TextLine
@@ -43,12 +43,19 @@ def _tokenize_symbol(symbol: Symbol, line_index: int) -> Token:
 
 
 def _tokenize_line(line: TextLine, line_index: int) -> Iterator[Token]:
-    for run in split_runs(line.text):
+    runs = split_runs(line.text)
+    heading = correct_heading(runs)
+    for run in heading or runs:
         for word_index, word in enumerate(split_words(run)):
             text = CANONICAL_WORDS.get(word.spelling, word.spelling)
-            kind = TokenKind.NUMBER if NUMBER_PATTERN.fullmatch(text) else TokenKind.UNKNOWN
             yield Token(
-                kind, text, word.spelling, line_index, line.score, word.is_corrected, word_index > 0
+                TokenKind.NUMBER if NUMBER_PATTERN.fullmatch(text) else TokenKind.UNKNOWN,
+                text,
+                word.spelling,
+                line_index,
+                line.score,
+                is_corrected=word.is_corrected or heading is not None,
+                is_attached=word_index > 0,
             )
 
 

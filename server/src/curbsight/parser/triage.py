@@ -1,6 +1,6 @@
 """Sorts signs into those that give rules, those that are unread and those about something else."""
 
-from curbsight.parser.clauses import Heading, Marker, ScheduleClause
+from curbsight.parser.clauses import Arrow, HeadingClause, Marker, PermitExemption, ScheduleClause
 from curbsight.parser.doubts import is_stray_keyword
 from curbsight.parser.sign import Sign
 from curbsight.parser.vocabulary import TokenKind
@@ -20,8 +20,9 @@ _INCOMPLETE_CLAUSES = (
     Marker.PARKING,
     Marker.EXCEPT,
     Marker.OTHER_TIMES,
-    Heading.RESERVED_FOR_UNKNOWN,
 )
+# A poster or a shop front also has a stray NO or MAY, but among many other words.
+_MIN_KEYWORD_SHARE = 0.15
 
 
 def is_parking_sign(sign: Sign) -> bool:
@@ -38,11 +39,14 @@ def is_unread_sign(sign: Sign) -> bool:
         return False
     if sign.panel.is_cut_off or not sign.tokens:
         return True
+    keyword_count = sum(map(is_stray_keyword, sign.unexplained_tokens))
     return not is_parking_sign(sign) and (
-        _has_schedule(sign)
-        or any(regulation.kind for regulation in sign.regulations)
-        or any(clause in _INCOMPLETE_CLAUSES for clause in sign.clauses)
-        or any(map(is_stray_keyword, sign.unexplained_tokens))
+        any(
+            isinstance(clause, HeadingClause | ScheduleClause | Arrow | PermitExemption)
+            or clause in _INCOMPLETE_CLAUSES
+            for clause in sign.clauses
+        )
+        or keyword_count >= _MIN_KEYWORD_SHARE * len(sign.tokens)
     )
 
 

@@ -22,6 +22,11 @@ class Cursor:
         self._results: dict[tuple[object, int], Any] = {}
         self._end_indexes: dict[tuple[object, int], int] = {}
 
+    @property
+    def is_at_line_start(self) -> bool:
+        previous_token, token = self.peek_token(-1), self.peek_token()
+        return not previous_token or not token or previous_token.line_index != token.line_index
+
     def peek_token(self, offset: int = 0) -> Token | None:
         index = self.index + offset
         return self.tokens[index] if 0 <= index < len(self.tokens) else None
@@ -46,8 +51,7 @@ class Cursor:
 
     def accept_suffix(self, text: str) -> Token | None:
         """Consume and return `text` only if it is on the same line as the previous token."""
-        line_index = self.tokens[self.index - 1].line_index
-        return self.accept_token(lambda token: (token.text, token.line_index) == (text, line_index))
+        return None if self.is_at_line_start else self.accept_text(text)
 
     def accept_run(self, *kinds: TokenKind) -> list[Token]:
         """Consume and return all consecutive tokens of `kinds`."""

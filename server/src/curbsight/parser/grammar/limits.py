@@ -15,6 +15,8 @@ _UNIT_MINUTES = {
     TokenKind.METERED_MINUTE: 1,
 }
 _METERED_UNITS = (TokenKind.METERED_HOUR, TokenKind.METERED_MINUTE)
+# A larger number without a unit is taken as minutes, the stricter reading.
+_MAX_IMPLIED_HOURS = 4
 # Any other limit, such as 21 hours, is a misreading.
 _POSTED_LIMIT_MINUTES = {
     *(1, 2, 3),
@@ -44,14 +46,18 @@ def _parse_limit(cursor: Cursor) -> TimeLimit | None:
         cursor.try_parse(_parse_limit_with_unit)
         or cursor.try_parse(_parse_hours_before_p)
         or cursor.try_parse(_parse_minutes_after_p)
+        or cursor.try_parse(_parse_limit_without_unit)
     )
 
 
 def _parse_limit_with_unit(cursor: Cursor) -> TimeLimit | None:
-    """limit_with_unit = [LIMIT] amount unit {PARKING | LIMIT}"""
+    """limit_with_unit = [LIMIT] amount ["PARKING" [LIMIT]] unit {PARKING | LIMIT}"""
     prefixes = cursor.accept_run(TokenKind.LIMIT)
     amount = _parse_amount(cursor)
     cursor.accept_kind(TokenKind.DASH)
+    # A unit that is printed below its digit is read after the words beside it.
+    if cursor.accept_text("PARKING"):
+        cursor.accept_kind(TokenKind.LIMIT)
     unit = cursor.accept_kind(*_UNIT_MINUTES)
     if amount is None or unit is None:
         return None
@@ -61,6 +67,19 @@ def _parse_limit_with_unit(cursor: Cursor) -> TimeLimit | None:
         is_metered=unit.kind in _METERED_UNITS,
         is_qualifier={token.kind for token in prefixes + suffixes} == {TokenKind.LIMIT},
     )
+
+
+def _parse_limit_without_unit(cursor: Cursor) -> TimeLimit | None:
+    """limit_without_unit = amount [UNKNOWN], at the start of a line and before PARKING or METER
+
+    The small unit beside a tall digit is often missed or garbled.
+    """
+    amount = _parse_amount(cursor) if cursor.is_at_line_start else None
+    cursor.accept_kind(TokenKind.UNKNOWN)
+    if amount is None or not cursor.has_kind(TokenKind.PARKING, TokenKind.PAYMENT):
+        return None
+    unit_minutes = MINUTES_PER_HOUR if amount <= _MAX_IMPLIED_HOURS else 1
+    return TimeLimit(int(amount * unit_minutes), is_ambiguous=True)
 
 
 def _parse_hours_before_p(cursor: Cursor) -> TimeLimit | None:
@@ -90,9 +109,16 @@ def _parse_amount(cursor: Cursor) -> Fraction | None:
 
 
 def _parse_fraction(cursor: Cursor) -> Fraction | None:
+    """A line that starts with /2 has lost a small numerator."""
+    is_at_line_start = cursor.is_at_line_start
     numerator = cursor.accept_text("1", "3")
     if cursor.accept_kind(TokenKind.HALF):
         return Fraction(1, 2)
-    if numerator and cursor.accept_text("/") and (denominator := cursor.accept_text("2", "4")):
-        return Fraction(int(numerator.text), int(denominator.text))
-    return None
+    if not (numerator or is_at_line_start) or not cursor.accept_text("/"):
+        return None
+    denominator = cursor.accept_text("2", "4")
+    return (
+        Fraction(int(numerator.text) if numerator else 1, int(denominator.text))
+        if denominator
+        else None
+    )

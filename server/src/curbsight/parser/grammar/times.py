@@ -89,14 +89,17 @@ def _parse_linked_times(cursor: Cursor) -> TimeRange | None:
 
 
 def _parse_adjacent_times(cursor: Cursor) -> TimeRange | None:
-    """OCR often loses the dash, but only two times that are written in full are a range."""
-    times = []
-    for _ in range(2):
-        time = parse_time(cursor)
-        if time is None or not cursor.has_kind(*_TIME_WORD_KINDS, offset=-1):
-            return None
-        times.append(time)
-    return _resolve_range(*times)
+    """OCR often loses or garbles a small dash or TO: 8AM 6PM, 8AM O 6PM."""
+    start = _parse_full_time(cursor)
+    if not cursor.can_parse(_parse_full_time):
+        cursor.accept_token(lambda token: len(token.text) <= len("TO"))
+    end = _parse_full_time(cursor)
+    return _resolve_range(start, end) if start and end else None
+
+
+def _parse_full_time(cursor: Cursor) -> ClockTime | None:
+    time = parse_time(cursor)
+    return time if cursor.has_kind(*_TIME_WORD_KINDS, offset=-1) else None
 
 
 def _parse_range_end(cursor: Cursor) -> ClockTime | None:

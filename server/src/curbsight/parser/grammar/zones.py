@@ -49,14 +49,18 @@ def _parse_next_name(cursor: Cursor) -> Zone | None:
 
 
 def _parse_name(cursor: Cursor) -> Zone | None:
-    if is_at_quantity(cursor):
-        return None
-    if (first_part := cursor.accept_token(_is_name_part)) is None:
+    starts_line = cursor.is_at_line_start
+    if is_at_quantity(cursor) or (first_part := cursor.accept_token(_is_name_part)) is None:
         return None
     name = first_part.text
     while part := cursor.accept_token(lambda token: token.is_attached and _is_name_part(token)):
         name += part.text
-    return None if cursor.has_kind(TokenKind.MERIDIEM) else Zone(name)
+    starts_other_text = (
+        starts_line
+        and not cursor.is_at_line_start
+        and cursor.has_kind(TokenKind.FILLER, TokenKind.UNKNOWN, TokenKind.DASH)
+    )
+    return None if starts_other_text or cursor.has_kind(TokenKind.MERIDIEM) else Zone(name)
 
 
 def _is_name_part(token: Token) -> bool:
