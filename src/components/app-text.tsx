@@ -10,16 +10,17 @@ import {
 } from '@/constants/design';
 import { useTheme } from '@/hooks/use-theme';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'auto' | 'center' | 'right';
+  align?: 'center';
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   align,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -27,7 +28,7 @@ export function AppText({
   const typography = Typography[variant];
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / typography.fontSize)}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier, MAX_FONT_SIZE / typography.fontSize)}
       style={[typography, { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

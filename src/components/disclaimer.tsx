@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/app-text';
-import type { ColorName } from '@/constants/design';
+import { AppText, type AppTextProps } from '@/components/app-text';
 
-export function Disclaimer({ color = 'neutral' }: { color?: ColorName }): ReactElement {
+export function Disclaimer(
+  textProps: Pick<AppTextProps, 'color' | 'maxFontSizeMultiplier'>,
+): ReactElement {
   return (
-    <AppText align="center" color={color} variant="footnote">
+    <AppText align="center" color="neutral" variant="footnote" {...textProps}>
       For information only. Always check the signs yourself.
     </AppText>
   );

@@ -14,7 +14,7 @@ interface IconTileProps {
 
 export function IconTile({ name, tone = 'accent', isLarge = false }: IconTileProps): ReactElement {
   const { colors } = useTheme();
-  const backgroundColor = applyOpacity(colors[tone], Opacity.selected);
+  const backgroundColor = applyOpacity(colors[tone], Opacity.tint);
   return (
     <View style={[styles.tile, isLarge && styles.largeTile, { backgroundColor }]}>
       <Icon color={tone} name={name} size={isLarge ? 34 : 20} />

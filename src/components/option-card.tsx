@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { PressableScale } from '@/components/pressable-scale';
-import { Opacity, type Palette, Radius, Size, Spacing } from '@/constants/design';
+import { type Palette, Radius, Size, Spacing } from '@/constants/design';
 import { useStyles } from '@/hooks/use-theme';
-import { applyOpacity } from '@/lib/color';
 
 interface OptionCardProps {
   isSelected: boolean;
@@ -46,7 +45,7 @@ const createStyles = (colors: Palette) =>
       borderWidth: Size.border,
     },
     selected: {
-      backgroundColor: applyOpacity(colors.accent, Opacity.selected),
+      backgroundColor: colors.selected,
       borderColor: colors.accent,
     },
   });

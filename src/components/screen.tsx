@@ -25,16 +25,20 @@ export function Screen({
   const insets = useSafeAreaInsets();
   // The tab bar already covers the bottom inset.
   const bottomInset = use(TabBarLayoutContext) === undefined ? insets.bottom : 0;
+  // Without a footer, the content scrolls beneath the home indicator and ends above it.
+  const contentInset = isScrollable && !footer ? bottomInset : 0;
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+    <View
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset - contentInset }]}
+    >
       {/* Edge-to-edge Android does not resize the window, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header}
         {isScrollable ? (
           <ScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, { paddingBottom: Spacing.md + contentInset }]}
             keyboardShouldPersistTaps="handled"
           >
             {children}
@@ -52,6 +56,11 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
     fill: { flex: 1 },
-    content: { flexGrow: 1, gap: Spacing.sm, padding: Spacing.md, paddingTop: Spacing.xxs },
+    content: {
+      flexGrow: 1,
+      gap: Spacing.sm,
+      paddingHorizontal: Spacing.md,
+      paddingTop: Spacing.xxs,
+    },
     footer: { gap: Spacing.xs, paddingHorizontal: Spacing.md, paddingVertical: Spacing.sm },
   });

@@ -36,7 +36,7 @@ export function StateView({
         <AppText align="center" role="heading" variant="title">
           {title}
         </AppText>
-        <AppText align="center" color="neutral">
+        <AppText align="center" color="neutral" style={styles.message}>
           {message}
         </AppText>
       </View>
@@ -55,7 +55,13 @@ const styles = StyleSheet.create({
     paddingVertical: Spacing.md,
   },
   compactContainer: { gap: Spacing.md, paddingVertical: 0 },
-  text: { maxWidth: 320, gap: Spacing.xs, paddingHorizontal: Spacing.xs },
+  text: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: Spacing.xs,
+    paddingHorizontal: Spacing.xs,
+  },
+  message: { maxWidth: 310 },
   details: { alignSelf: 'stretch' },
   action: { minWidth: 200, paddingHorizontal: Spacing.lg },
 });

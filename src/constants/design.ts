@@ -23,6 +23,7 @@ const darkPalette = {
   background: '#010102',
   card: '#0F1011',
   raised: '#18191A',
+  selected: '#1A1D2C',
   border: '#23252A',
   borderStrong: '#34343A',
   text: '#F7F8F8',
@@ -41,6 +42,7 @@ const lightPalette: Palette = {
   background: '#F1F4F8',
   card: '#FFFFFF',
   raised: '#EEF1F6',
+  selected: '#E8EAF9',
   border: '#E1E5EC',
   borderStrong: '#CDD3DE',
   text: '#101318',
@@ -99,5 +101,7 @@ export type TextVariant = keyof typeof Typography;
 
 /** Text follows the system text size up to this factor. */
 export const MAX_FONT_SCALE = 2;
+/** The limit for text that does not scroll, and so would cover the content. */
+export const MAX_FIXED_FONT_SCALE = 1.4;
 /** Headings stop growing at this size, so that a word still fits on a 320-point line. */
 export const MAX_FONT_SIZE = 44;

@@ -25,7 +25,7 @@ export function definePersistedStore<State>(
   const StoreContext = createContext<StoreApi<State> | null>(null);
 
   function StoreProvider({ children }: PropsWithChildren): ReactElement | null {
-    const { storage } = useServices();
+    const { crashReporter, storage } = useServices();
     const [isHydrated, setIsHydrated] = useState(false);
     const [store] = useState(() =>
       createStore<State>()(
@@ -33,7 +33,12 @@ export function definePersistedStore<State>(
           ...options,
           storage: createJSONStorage(() => storage),
           skipHydration: true,
-          onRehydrateStorage: () => () => setIsHydrated(true),
+          onRehydrateStorage: () => (_state, error) => {
+            if (error) {
+              crashReporter.reportError(error);
+            }
+            setIsHydrated(true);
+          },
         }),
       ),
     );

@@ -71,5 +71,5 @@ const createStyles = (colors: Palette) =>
     activeCell: { borderColor: colors.accent, borderWidth: 2 * Size.border },
     invalidCell: { borderColor: colors.danger },
     // The text is tiny so that a tap anywhere puts the cursor after the last digit.
-    input: { opacity: INPUT_OPACITY, color: colors.card, fontSize: 1 },
+    input: { opacity: INPUT_OPACITY, color: colors.card, fontSize: 1, outlineWidth: 0 },
   });

@@ -6,7 +6,7 @@ import { StateView } from '@/components/state-view';
 import { HistorySkeleton } from '@/features/history/components/history-skeleton';
 import { useRootNavigation } from '@/navigation/routes';
 
-/** Takes the place of the list while it has no rows. */
+/** The error, loading or empty state of a list without rows. */
 export function HistoryPlaceholder({ history }: { history: UseInfiniteQueryResult }): ReactElement {
   const navigation = useRootNavigation();
 

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type Dispatch, memo, type ReactElement, type SetStateAction } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -27,6 +27,9 @@ interface HistoryRowProps {
   /** The first and the last row of a section round the corners of its card. */
   isFirst: boolean;
   isLast: boolean;
+  isSwiped: boolean;
+  /** The list holds this state, so that a swipe closes the row that was open before. */
+  setSwipedScanId: Dispatch<SetStateAction<string | null>>;
   onDelete: (scanId: string) => void;
 }
 
@@ -35,6 +38,8 @@ export const HistoryRow = memo(function HistoryRow({
   now,
   isFirst,
   isLast,
+  isSwiped,
+  setSwipedScanId,
   onDelete,
 }: HistoryRowProps): ReactElement {
   const styles = useStyles(createStyles);
@@ -44,6 +49,11 @@ export const HistoryRow = memo(function HistoryRow({
   const serverThumbnail = useScanImage(scanId, 'thumbnail');
   const { badge, title, subtitle } = describeEntry(entry, now, locale.uses24HourClock());
   const canOpen = entry.status !== 'analyzing';
+
+  function deleteEntry(): void {
+    setSwipedScanId(null);
+    onDelete(scanId);
+  }
 
   function openEntry(): void {
     if (isPendingScan(entry)) {
@@ -57,15 +67,20 @@ export const HistoryRow = memo(function HistoryRow({
 
   return (
     <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
-      <SwipeToDelete onDelete={() => onDelete(scanId)}>
+      <SwipeToDelete
+        isOpen={isSwiped}
+        onClose={() => setSwipedScanId((swipedId) => (swipedId === scanId ? null : swipedId))}
+        onDelete={deleteEntry}
+        onOpen={() => setSwipedScanId(scanId)}
+      >
         <Pressable
           accessibilityActions={[DELETE_ACTION]}
           onAccessibilityAction={({ nativeEvent }) => {
             if (nativeEvent.actionName === DELETE_ACTION.name) {
-              onDelete(scanId);
+              deleteEntry();
             }
           }}
-          onPress={canOpen ? openEntry : undefined}
+          onPress={canOpen && !isSwiped ? openEntry : undefined}
           role="button"
           style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
         >

@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
@@ -8,20 +8,38 @@ import { Opacity, type Palette, Spacing } from '@/constants/design';
 import { useStyles } from '@/hooks/use-theme';
 
 interface SwipeToDeleteProps {
+  /** True from the start of a swipe until the row has closed. Setting it to false closes the row. */
+  isOpen: boolean;
+  onOpen: () => void;
+  onClose: () => void;
   onDelete: () => void;
   children: ReactNode;
 }
 
 /** A swipe to the left reveals a Delete button behind `children`. */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  isOpen,
+  onOpen,
+  onClose,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const styles = useStyles(createStyles);
-  const [isOpen, setIsOpen] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  useEffect(() => {
+    const swipeable = swipeableRef.current;
+    if (isOpen) {
+      return () => swipeable?.close();
+    }
+  }, [isOpen]);
 
   return (
     <Swipeable
-      onSwipeableWillClose={() => setIsOpen(false)}
-      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableClose={onClose}
+      onSwipeableOpenStartDrag={onOpen}
       overshootRight={false}
+      ref={swipeableRef}
       renderRightActions={() => (
         <Pressable
           aria-hidden={!isOpen}

@@ -33,9 +33,9 @@ export function useScanDeletion(): ScanDeletion {
       }
     },
     onMutate: (scanId) => setDeletedScanIds((scanIds) => [...scanIds, scanId]),
-    onSuccess: async (_, scanId) => {
+    onSuccess: (_, scanId) => {
       removeCachedScan(queryClient, scanId);
-      await reminderActions.cancelReminder(scanId);
+      reminderActions.cancelReminder(scanId);
     },
     onError: (error, scanId) => {
       setDeletedScanIds((scanIds) => scanIds.filter((id) => id !== scanId));

@@ -44,6 +44,7 @@ export function HistoryPage(): ReactElement {
   const discardScan = useDiscardScan();
   const { deletedScanIds, deleteSavedScan } = useScanDeletion();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [swipedScanId, setSwipedScanId] = useState<string | null>(null);
   const listRef = useRef<SectionList<HistoryEntry, HistorySection>>(null);
   useScrollToTop(listRef);
 
@@ -86,6 +87,7 @@ export function HistoryPage(): ReactElement {
         contentContainerStyle={styles.content}
         keyExtractor={(entry) => getMetadata(entry).id}
         onEndReached={loadNextPage}
+        onScrollBeginDrag={() => setSwipedScanId(null)}
         ref={listRef}
         refreshControl={
           <RefreshControl
@@ -101,8 +103,10 @@ export function HistoryPage(): ReactElement {
             entry={item}
             isFirst={index === 0}
             isLast={index === section.data.length - 1}
+            isSwiped={getMetadata(item).id === swipedScanId}
             now={now}
             onDelete={isPendingScan(item) ? discardScan : deleteSavedScan}
+            setSwipedScanId={setSwipedScanId}
           />
         )}
         renderSectionHeader={({ section }) => (

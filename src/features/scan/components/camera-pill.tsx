@@ -4,11 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
 import { PressableScale } from '@/components/pressable-scale';
-import { type ColorName, type Palette, Radius, Size, Spacing } from '@/constants/design';
+import {
+  type ColorName,
+  MAX_FIXED_FONT_SCALE,
+  type Palette,
+  Radius,
+  Size,
+  Spacing,
+} from '@/constants/design';
 import { useStyles } from '@/hooks/use-theme';
-
-/** The camera screen cannot scroll, so larger text would cover the preview. */
-export const MAX_CAMERA_FONT_SCALE = 1.4;
 
 interface CameraPillProps {
   label: string;
@@ -30,7 +34,7 @@ export function CameraPill({
   const content = (
     <>
       {icon && <Icon color={iconColor} name={icon} size={18} />}
-      <AppText maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE} style={styles.label} variant="label">
+      <AppText maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} style={styles.label} variant="label">
         {label}
       </AppText>
       {hasChevron && <Icon name="chevron-forward" size={18} />}

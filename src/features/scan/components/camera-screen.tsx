@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Disclaimer } from '@/components/disclaimer';
 import { Icon } from '@/components/icon';
-import { Palettes, Size, Spacing } from '@/constants/design';
+import { MAX_FIXED_FONT_SCALE, Palettes, Spacing } from '@/constants/design';
 import { ReminderCountdown } from '@/features/reminder/components/reminder-countdown';
 import { CameraToggle } from '@/features/scan/components/camera-toggle';
 import { PendingPill } from '@/features/scan/components/pending-pill';
@@ -46,14 +46,9 @@ export function CameraScreen({ onError }: { onError: (error: Error) => void }): 
 
   const header = (
     <>
-      <View style={styles.statusRow}>
-        <View style={styles.pills}>
-          <QuotaPill />
-          <PendingPill />
-        </View>
-        <CameraToggle isOn={isTorchOn} label="Torch" onChange={setIsTorchOn}>
-          <Icon name={isTorchOn ? 'flashlight' : 'flashlight-outline'} size={22} />
-        </CameraToggle>
+      <View style={styles.pills}>
+        <QuotaPill />
+        <PendingPill />
       </View>
       <ReminderCountdown />
     </>
@@ -63,12 +58,15 @@ export function CameraScreen({ onError }: { onError: (error: Error) => void }): 
     <>
       <ScanHint />
       <View style={styles.shutterRow}>
+        <CameraToggle isOn={isTorchOn} label="Torch" onChange={setIsTorchOn}>
+          <Icon name={isTorchOn ? 'flashlight' : 'flashlight-outline'} size={22} />
+        </CameraToggle>
         <ShutterButton isBusy={isCapturing} isDisabled={!isReady} onPress={handleShutterPress} />
         <CameraToggle isOn={isZoomedIn} label="Zoom" onChange={setIsZoomedIn}>
           <ZoomIcon isZoomedIn={isZoomedIn} />
         </CameraToggle>
       </View>
-      <Disclaimer color="text" />
+      <Disclaimer color="text" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} />
     </>
   );
 
@@ -96,13 +94,11 @@ export function CameraScreen({ onError }: { onError: (error: Error) => void }): 
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: Palettes.dark.background },
-  statusRow: { flexDirection: 'row', gap: Spacing.xxs },
-  pills: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.xxs },
-  shutterRow: {
+  pills: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: Spacing.xl,
-    // Mirrors the zoom toggle and its gap, so that the shutter is centred.
-    paddingLeft: Size.touchTarget + Spacing.xl,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: Spacing.xs,
   },
+  shutterRow: { flexDirection: 'row', alignItems: 'center', gap: Spacing.xl },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/app-text';
-import { CameraPill, MAX_CAMERA_FONT_SCALE } from '@/features/scan/components/camera-pill';
+import { CameraPill } from '@/features/scan/components/camera-pill';
 import { useOpenSettings } from '@/hooks/use-open-settings';
 import { usePermission } from '@/hooks/use-permission';
 
@@ -16,7 +15,7 @@ export function ScanHint(): ReactElement {
         hasChevron
         icon="location"
         iconColor="warning"
-        label="Location off · spot won’t be saved"
+        label="Location off · spot not saved"
         onPress={openSettings}
       />
     );
@@ -27,14 +26,10 @@ export function ScanHint(): ReactElement {
         hasChevron
         icon="location"
         iconColor="accent"
-        label="Allow location to save your spot"
+        label="Allow location to save spots"
         onPress={() => void requestPermission()}
       />
     );
   }
-  return (
-    <AppText align="center" maxFontSizeMultiplier={MAX_CAMERA_FONT_SCALE} variant="label">
-      Fit every sign on the pole in the frame
-    </AppText>
-  );
+  return <CameraPill label="Fit every sign on the pole in the frame" />;
 }

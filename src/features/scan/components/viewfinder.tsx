@@ -57,8 +57,9 @@ const createStyles = (colors: Palette) =>
     },
     footer: {
       alignItems: 'center',
-      gap: Spacing.md,
-      padding: Spacing.md,
+      gap: Spacing.sm,
+      paddingHorizontal: Spacing.xxs,
+      paddingTop: Spacing.md,
       paddingBottom: Spacing.sm,
       backgroundColor: colors.scrim,
     },

@@ -60,7 +60,7 @@ export const UPLOAD_FAILURES: Record<UploadFailure, UploadFailureDetails> = {
     icon: 'lock-closed',
     tone: 'accent',
     title: 'Daily limit reached',
-    message: 'Your photo is kept. Send it when you have a free scan, or go unlimited with Premium.',
+    message: 'Your photo is kept. Send it with your next free scan, or with Premium.',
     summary: 'Daily limit reached',
   },
   invalid_photo: {

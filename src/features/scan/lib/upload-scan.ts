@@ -22,6 +22,9 @@ export function uploadScan(
     let scan = await createScan(api, metadata, photo, signal);
     while (scan.status === 'analyzing') {
       await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+      if (signal.aborted) {
+        throw new ApiError('timeout', `Scan ${scan.id} still has status analyzing`);
+      }
       scan = await getScan(api, scan.id, signal);
     }
     if (scan.failureReason === 'server_error') {

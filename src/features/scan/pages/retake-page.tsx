@@ -17,7 +17,7 @@ export function RetakePage({ navigation }: RootScreenProps<'Retake'>): ReactElem
     >
       <StateView
         icon="eye-off"
-        message="Try another photo. This one didn’t use a scan."
+        message="This photo didn’t use a scan."
         title="We couldn’t read the sign"
         tone="warning"
       >
