@@ -32,6 +32,10 @@ class Rectangle:
         return self.width * self.height
 
     @property
+    def aspect_ratio(self) -> float:
+        return self.width / self.height
+
+    @property
     def center_x(self) -> float:
         return (self.left + self.right) / 2
 

@@ -1,21 +1,68 @@
 """Joins the text boxes that are fragments of one printed line."""
 
+from collections.abc import Sequence
+from itertools import combinations
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+
 from curbsight.vision.clustering import cluster_items
-from curbsight.vision.geometry import enclose_rectangles
+from curbsight.vision.geometry import Rectangle, enclose_rectangles
 from curbsight.vision.text_detection import TextBox
 
-MAX_GAP = 0.5
+# In heights of the taller box. The detector skips a dash, which leaves a gap this wide.
+MAX_GAP = 1.5
+# In heights of the shorter box.
+MIN_OVERLAP_Y = 0.8
+MIN_SAME_FONT_HEIGHT_RATIO = 0.7
+# A smaller font belongs to the line only if it is about two characters: AM, PM, TO or minutes.
+MAX_AFFIX_ASPECT_RATIO = 1.8
+MIN_AFFIX_HEIGHT_RATIO = 0.3
+# The color difference, of 255, along a ruled line or the edge of a colored field.
+MIN_DIVIDER_CONTRAST = 15
 
 
-def join_fragments(boxes):
-    return [
-        line[0] if len(line) == 1 else TextBox(enclose_rectangles(box.rectangle for box in line))
-        for line in cluster_items(boxes, _is_same_line)
+def join_fragments(boxes: Sequence[TextBox], image: MatLike) -> list[TextBox]:
+    joined = []
+    for line in cluster_items(boxes, lambda first, second: _is_same_line(first, second, image)):
+        bounds = enclose_rectangles(box.rectangle for box in line)
+        joined += line if len(line) == 1 or _has_stacked_words(bounds, boxes) else [TextBox(bounds)]
+    return joined
+
+
+def _has_stacked_words(bounds: Rectangle, boxes: Sequence[TextBox]) -> bool:
+    """Detect two lines beside a tall numeral, which the recognizer would blend into one."""
+    words = [
+        box.rectangle
+        for box in boxes
+        if box.rectangle.aspect_ratio > MAX_AFFIX_ASPECT_RATIO and bounds.measure_coverage(box.rectangle) > .6
     ]
+    return any(
+        first.measure_overlap_x(second) > 0 and first.measure_overlap_y(second) < MIN_OVERLAP_Y * min(first.height, second.height)
+        for first, second in combinations(words, 2)
+    )
 
 
-def _is_same_line(first, second):
-    short, tall = sorted((first.rectangle, second.rectangle), key=lambda r: r.height)
-    if short.measure_overlap_y(tall) < 0.7 * short.height or -short.measure_overlap_x(tall) > MAX_GAP * tall.height:
+def _is_same_line(first: TextBox, second: TextBox, image: MatLike) -> bool:
+    short, tall = sorted((first.rectangle, second.rectangle), key=lambda item: item.height)
+    is_aligned = short.measure_overlap_y(tall) > MIN_OVERLAP_Y * short.height
+    if not is_aligned or -short.measure_overlap_x(tall) > MAX_GAP * tall.height:
         return False
-    return short.height > 0.7 * tall.height or (short.width < 1.1 * tall.height and short.width < 2 * short.height)
+    if short.height > MIN_SAME_FONT_HEIGHT_RATIO * tall.height:
+        return not _has_divider(short, tall, image)
+    return short.aspect_ratio < MAX_AFFIX_ASPECT_RATIO and short.height > MIN_AFFIX_HEIGHT_RATIO * tall.height
+
+
+def _has_divider(first: Rectangle, second: Rectangle, image: MatLike) -> bool:
+    """Detect a vertical edge between the boxes that is longer than their characters are tall."""
+    left, right = sorted((first, second), key=lambda rectangle: rectangle.center_x)
+    line = enclose_rectangles((left, right))
+    # The boxes' margins may cover the divider.
+    width = max(0, right.left - left.right) + line.height / 2
+    center = ((left.right + right.left) / 2, line.center_y)
+    gap = cv2.getRectSubPix(image, (round(width) + 3, round(line.height) + 1), center)
+    contrast = cv2.absdiff(gap[:, 2:], gap[:, :-2]).max(axis=2)
+    # Dilation tolerates a divider that leans by a pixel.
+    contrast = cv2.dilate(contrast, np.ones((1, 3), np.uint8))
+    return bool(contrast.min(axis=0).max() > MIN_DIVIDER_CONTRAST)

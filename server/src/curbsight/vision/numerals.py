@@ -1,42 +1,80 @@
-"""Finds the number of a time limit, which signs print large and apart from its unit."""
+"""Finds the number of a time limit, which signs print large and apart from its unit.
+
+The text detector may give such a number a box of its own, join it to the wrong line
+("HOUR" above "2 PARKING") or miss it.
+"""
 
 import re
+from collections.abc import Sequence
 from dataclasses import replace
 
 from curbsight.vision.geometry import Rectangle
-from curbsight.vision.text_recognition import crop_line
+from curbsight.vision.ocr import OcrEngine
+from curbsight.vision.phrase import Phrase
+from curbsight.vision.rectification import PoleView
+from curbsight.vision.text_detection import TextBox
 
-BARE_UNIT = re.compile(r"\W*(HOUR|HR|MIN)")
-LEADING_NUMBER = re.compile(r"(\d{1,3})(?![\d:.]| ?[AP]\.?M)\s*(.*)")
+BARE_UNIT_PATTERN = re.compile(r"HOUR|HR|MIN")
+NUMERAL_PATTERN = re.compile(r"(?P<number>[1-9]\d?)\s*(?P<rest>PARK.*|METER.*|)")
+# The unit is right of the panel's center by at least this many panel widths if a number is
+# printed beside it. A centered unit has its number on the line above.
+MIN_UNIT_OFFSET = 0.05
+# In panel widths; keeps the border, which reads as 1, out of the search.
+BORDER_WIDTH = 0.05
+# A numeral is one, two or three lines tall. In heights of the unit's box.
+NUMERAL_HEIGHTS = (1.3, 2, 2.8)
+MIN_SEARCHED_SCORE = 0.7
 
 
-def attach_numerals(phrases, panel, view, recognizer):
-    phrases = list(phrases)
-    for unit in [p for p in phrases if BARE_UNIT.match(p.text)]:
-        u = unit.rectangle
-        near = [p for p in phrases if p is not unit and p.rectangle.left < u.center_x and p.rectangle.top < u.bottom and p.rectangle.measure_overlap_y(u) > -.5 * u.height and LEADING_NUMBER.match(p.text)
-                and (p.text.isdigit() or (p.rectangle.left < u.left - u.height and "PARK" in p.text))]
-        if near:
-            source = max(near, key=lambda p: p.rectangle.height)
-            number, rest = LEADING_NUMBER.match(source.text).groups()
-            phrases.remove(source)
-            if rest:
-                phrases.append(replace(source, text=rest, box=replace(source.box, rectangle=replace(source.rectangle, top=min(u.center_y, source.rectangle.center_y)))))
-            score = source.score
-        else:
-            if u.left - panel.left < .2 * panel.width:
-                continue
-            left = max(panel.left + .05 * panel.width, u.left - 4 * u.height)
-            rs = []
-            for k in (1.3, 2, 2.8):
-                r = Rectangle(left, u.top - .1 * u.height, u.left, u.top + k * u.height)
-                right = min(p.rectangle.left for p in phrases if p is unit or (p.rectangle.left > r.center_x and r.measure_overlap_y(p.rectangle) > 0))
-                rs.append(replace(r, right=right))
-            lines = recognizer.read_lines(crop_line(view.photo, view.map_to_photo(r.corners), r.width / r.height) for r in rs)
-            lines = [l for l in lines if l.text.isdigit()]
-            if not lines:
-                continue
-            best = max(lines, key=lambda l: l.score)
-            number, score = best.text, best.score
-        phrases[phrases.index(unit)] = replace(unit, text=f"{number} {unit.text}", score=min(score, unit.score))
-    return phrases
+def attach_numerals(
+    engine: OcrEngine, view: PoleView, panel: Rectangle, phrases: Sequence[Phrase]
+) -> list[Phrase]:
+    """Return `phrases` with a number at the start of each one that starts with a time unit."""
+    result = list(phrases)
+    for unit in [phrase for phrase in phrases if BARE_UNIT_PATTERN.match(phrase.text)]:
+        neighbors = [phrase for phrase in result if _precedes_unit(phrase.rectangle, unit.rectangle)]
+        matches = _match_numerals(neighbors) or _match_numerals(
+            [
+                phrase
+                for phrase in engine.read_boxes(view, _list_search_boxes(panel, unit, phrases))
+                if phrase.score >= MIN_SEARCHED_SCORE
+            ]
+        )
+        if matches:
+            numeral = max(matches, key=lambda phrase: phrase.score)
+            rests = [match["rest"] for match in matches.values()]
+            text = " ".join([matches[numeral]["number"], unit.text, *rests]).strip()
+            result = [phrase for phrase in result if phrase != unit and phrase not in matches]
+            result.append(replace(unit, text=text, score=min(unit.score, numeral.score)))
+    return result
+
+
+def _match_numerals(phrases: Sequence[Phrase]) -> dict[Phrase, re.Match[str]]:
+    return {phrase: match for phrase in phrases if (match := NUMERAL_PATTERN.fullmatch(phrase.text))}
+
+
+def _precedes_unit(candidate: Rectangle, unit: Rectangle) -> bool:
+    """Return whether `candidate` is left of `unit` or directly above it."""
+    return (
+        candidate.left < unit.center_x
+        and candidate.top < unit.bottom
+        and candidate.bottom > unit.top - unit.height / 2
+    )
+
+
+def _list_search_boxes(panel: Rectangle, unit: Phrase, phrases: Sequence[Phrase]) -> list[TextBox]:
+    """Return boxes of each NUMERAL_HEIGHTS that fill the free space left of `unit`."""
+    anchor = unit.rectangle
+    left = panel.left + BORDER_WIDTH * panel.width
+    if anchor.center_x - panel.center_x < MIN_UNIT_OFFSET * panel.width or anchor.left <= left:
+        return []
+    boxes = []
+    for height in NUMERAL_HEIGHTS:
+        space = Rectangle(left, anchor.top, anchor.left, anchor.top + height * anchor.height)
+        right = min(
+            phrase.rectangle.left
+            for phrase in phrases
+            if phrase.rectangle.left > space.center_x and space.measure_overlap_y(phrase.rectangle) > 0
+        )
+        boxes.append(TextBox(replace(space, right=right)))
+    return boxes

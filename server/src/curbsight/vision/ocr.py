@@ -1,57 +1,87 @@
-"""Finds and reads the text in a photo or in a pole's view."""
+"""Finds and reads text: quickly in the whole photo, and closely in the pole's view."""
 
-import re
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import replace
 
+import numpy as np
 from cv2.typing import MatLike
 
+from curbsight.vision.consensus import choose_reading, is_settled
+from curbsight.vision.geometry import Rectangle, enclose_points
 from curbsight.vision.phrase import Phrase
 from curbsight.vision.rectification import PoleView
-from curbsight.vision.text_detection import TextBox
+from curbsight.vision.text_detection import TextBox, TextDetector
 from curbsight.vision.text_recognition import TextRecognizer, crop_line
+from curbsight.vision.warping import warp_quadrilateral
 
-STRETCHES = (1.4, 1.0, 1.9)
-CERTAIN_SCORE = 0.97
-HOPELESS_SCORE = 0.4
-MIN_MATCH_COVERAGE = 0.6
+# Returns how many words of a line are typical of parking signs.
+ParkingWordCounter = Callable[[str], int]
 
-
-def read_view_boxes(recognizer: TextRecognizer, view: PoleView, boxes: Sequence[TextBox], known) -> list[Phrase]:
-    readings = {box: [] for box in boxes}
-    for box in boxes:
-        r = box.rectangle
-        for p in known:
-            k = p.rectangle
-            if p.score >= CERTAIN_SCORE and abs(k.left - r.left) < .3 * r.height and abs(k.right - r.right) < .3 * r.height and min(k.measure_coverage(r), r.measure_coverage(k)) > MIN_MATCH_COVERAGE:
-                readings[box].append(replace(p, box=box))
-    for stretch in STRETCHES:
-        pending = [box for box in boxes if not _is_settled(readings[box])]
-        lines = recognizer.read_lines(
-            crop_line(view.photo, view.map_to_photo(box.corners), stretch * box.rectangle.width / box.rectangle.height) for box in pending
-        )
-        for box, line in zip(pending, lines, strict=True):
-            readings[box].append(Phrase(line.text, line.score, box))
-    return [_choose_reading(readings[box]) for box in boxes]
+# Each panel is searched at this width in pixels, at which the detector finds its smallest line.
+PANEL_SEARCH_WIDTH = 290
+MIN_PANEL_SCALE = 0.65
+MAX_PANEL_SCALE = 2
+# The (horizontal stretch, side margin in box heights) of each successive reading of a line.
+# Signs use condensed type, which the recognizer reads better when it is widened.
+CROP_VARIANTS = ((1.4, 0.15), (1.0, 0.0), (1.8, 0.1))
+# Two boxes hold the same line if each covers this much of the other.
+MIN_SAME_LINE_COVERAGE = 0.6
+MAX_SAME_LINE_OFFSET = 0.3
+MIN_REUSED_SCORE = 0.97
+MAX_LINE_COUNT = 60
 
 
-def _get_digits(phrase: Phrase) -> str:
-    return "".join(re.findall(r"[1-9]\d*", phrase.text))
+class OcrEngine:
+    def __init__(self, thread_count: int, count_parking_words: ParkingWordCounter) -> None:
+        self._detector = TextDetector(thread_count)
+        self._recognizer = TextRecognizer(thread_count)
+        self._count_parking_words = count_parking_words
+
+    def scan_photo(self, photo: MatLike, scale: float) -> list[Phrase]:
+        """Read each line of `photo` once. The boxes are in pixels of `photo`."""
+        boxes = self._detector.detect_boxes(photo, scale)
+        boxes = sorted(boxes, key=lambda box: -box.rectangle.area)[:MAX_LINE_COUNT]
+        crops = [crop_line(photo, box.corners, box.rectangle.aspect_ratio) for box in boxes]
+        return self._read_crops(crops, boxes)
+
+    def detect_boxes(self, view: PoleView, area: Rectangle) -> list[TextBox]:
+        """Return the text boxes in `area`. Both are in pixels of `view`."""
+        scale = np.clip(PANEL_SEARCH_WIDTH / area.width, MIN_PANEL_SCALE, MAX_PANEL_SCALE)
+        size = round(area.width * scale), round(area.height * scale)
+        image = warp_quadrilateral(view.photo, view.map_to_photo(area.corners), *size)
+        return [
+            TextBox(enclose_points(box.rectangle.corners / scale + area.corners[0]), box.slope)
+            for box in self._detector.detect_boxes(image)
+        ]
+
+    def read_boxes(
+        self, view: PoleView, boxes: Sequence[TextBox], scanned: Sequence[Phrase] = ()
+    ) -> list[Phrase]:
+        """Read each box until its readings agree. A matching `scanned` phrase counts as one."""
+        readings = {
+            box: [replace(phrase, box=box) for phrase in scanned if _is_reusable(phrase, box)]
+            for box in boxes
+        }
+        for stretch, margin in CROP_VARIANTS:
+            pending = [box for box in boxes if not is_settled(readings[box])]
+            crops = [_crop_box(view, box, stretch, margin) for box in pending]
+            for phrase in self._read_crops(crops, pending):
+                readings[phrase.box].append(phrase)
+        return [choose_reading(readings[box]) for box in boxes]
+
+    def _read_crops(self, crops: Sequence[MatLike], boxes: Sequence[TextBox]) -> list[Phrase]:
+        return [
+            Phrase(line.text, line.score, box, self._count_parking_words(line.text) if len(line.text) > 1 else 0)
+            for line, box in zip(self._recognizer.read_lines(crops), boxes, strict=True)
+        ]
 
 
-def _is_settled(readings: Sequence[Phrase]) -> bool:
-    if not readings:
-        return False
-    best = max(reading.score for reading in readings)
-    digits = {_get_digits(reading) for reading in readings}
-    if len(readings) == 1:
-        return best < HOPELESS_SCORE or (best >= CERTAIN_SCORE and digits == {""})
-    return len(digits) == 1 and best > .9
+def _crop_box(view: PoleView, box: TextBox, stretch: float, margin: float) -> MatLike:
+    rectangle = box.rectangle.add_margin(margin * box.rectangle.height, 0)
+    corners = view.map_to_photo(TextBox(rectangle, box.slope).corners)
+    return crop_line(view.photo, corners, stretch * rectangle.aspect_ratio)
 
 
-def _choose_reading(readings: Sequence[Phrase]) -> Phrase:
-    digits = [_get_digits(reading) for reading in readings]
-    best = max(readings, key=lambda reading: (digits.count(_get_digits(reading)), reading.score))
-    if any(len(d) == len(_get_digits(best)) and d != _get_digits(best) for d in digits):
-        return replace(best, score=min(best.score, .5))
-    return best
+def _is_reusable(phrase: Phrase, box: TextBox) -> bool:
+    offsets = np.abs(phrase.rectangle.corners - box.rectangle.corners)
+    return phrase.score >= MIN_REUSED_SCORE and offsets.max() < MAX_SAME_LINE_OFFSET * box.rectangle.height

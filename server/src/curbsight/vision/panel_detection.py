@@ -47,3 +47,7 @@ def _find_neck(profile):
     after = np.maximum.accumulate(profile[::-1])[::-1]
     fill = profile / np.minimum(before, after)
     return int(fill.argmin()), float(fill.min())
+
+
+def find_owner(rectangle, panels):
+    return max((g for g in panels if g.measure_coverage(rectangle) > .3), key=lambda g: (round(g.measure_coverage(rectangle), 1), -g.area), default=None)

@@ -11,6 +11,8 @@ class Phrase:
     text: str
     score: float
     box: TextBox
+    # How many of its words are typical of parking signs.
+    parking_word_count: int
 
     @property
     def rectangle(self) -> Rectangle:

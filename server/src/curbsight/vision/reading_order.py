@@ -20,7 +20,7 @@ def is_same_row(first, second) -> bool:
 
 def _is_same_column(first, second) -> bool:
     a, b = first.rectangle, second.rectangle
-    return a.measure_overlap_x(b) > 0.3 * min(a.width, b.width)
+    return a.measure_overlap_x(b) > 0.25 * min(a.width, b.width)
 
 
 def _enclose(elements):
@@ -45,5 +45,5 @@ def order_elements(elements):
     if len(blocks) == 1:
         blocks = _split_columns(elements)
     if len(blocks) == 1:
-        return sorted(elements, key=lambda element: element.rectangle.center_y)
+        return sorted(elements, key=lambda element: element.rectangle.center_y + .1 * element.rectangle.center_x)
     return [element for block in blocks for element in order_elements(block)]

@@ -31,11 +31,9 @@ SLOPE_TOLERANCE = 0.04
 CONVERGENCE_PENALTY = 0.1
 
 # Room for a plate without text beside the located text, and for plates far up or down the pole.
-VIEW_MARGIN_X = 1.3
+VIEW_MARGIN_X = 1.7
 VIEW_MARGIN_Y = 6
-VIEW_PIXEL_BUDGET = 300_000
-MIN_LINE_PIXELS = 150
-MAX_LINE_PIXELS = 250
+LINE_PIXELS = 190
 # The view ends where the photo is compressed by this factor on the way to a vanishing point.
 MAX_FORESHORTENING = 2.5
 
@@ -83,8 +81,7 @@ def rectify_pole(photo: MatLike, phrases: Sequence[Phrase]) -> PoleView:
         .add_margin(VIEW_MARGIN_X * line_width, VIEW_MARGIN_Y * line_width)
         .clip_to_bounds(_measure_photo_bounds(photo, photo_to_plane))
     )
-    affordable_line_pixels = line_width * (VIEW_PIXEL_BUDGET * stretch / region.area) ** 0.5
-    scale = min(max(affordable_line_pixels, MIN_LINE_PIXELS), MAX_LINE_PIXELS) / line_width
+    scale = LINE_PIXELS / line_width
     size = (round(region.width * scale), round(region.height * scale / stretch))
     image_to_photo = plane_to_photo @ np.array(
         [[region.width / size[0], 0, region.left], [0, region.height / size[1], region.top], [0, 0, 1]]

@@ -1,0 +1,59 @@
+"""Decides when a line has been read often enough, and which reading to keep.
+
+The parser corrects a misread word, but 8AM misread as 6AM is still a valid time. Only
+disagreement between readings reveals it, so every line with a digit is read at least twice.
+"""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+
+from curbsight.vision.phrase import Phrase
+
+# A first reading below this score is texture or a bolt, and is not repeated.
+MIN_RETRY_SCORE = 0.4
+MIN_SINGLE_READING_SCORE = 0.97
+MIN_CONFIRMED_READING_SCORE = 0.9
+# Below the warning threshold.
+DISPUTED_SCORE = 0.5
+# A dissenting reading that scores this much lower than the chosen one is disregarded.
+MAX_DISSENT_SCORE_GAP = 0.08
+
+
+def is_settled(readings: Sequence[Phrase]) -> bool:
+    best_score = max((reading.score for reading in readings), default=0)
+    digit_variants = set(map(_extract_digits, readings))
+    if len(readings) == 1:
+        is_clear_word = best_score >= MIN_SINGLE_READING_SCORE and digit_variants == {""}
+        return is_clear_word or best_score < MIN_RETRY_SCORE
+    return len(digit_variants) == 1 and best_score >= MIN_CONFIRMED_READING_SCORE
+
+
+def choose_reading(readings: Sequence[Phrase]) -> Phrase:
+    votes = list(map(_extract_digits, readings))
+    best = max(
+        readings,
+        key=lambda reading: (
+            votes.count(_extract_digits(reading)),
+            reading.parking_word_count,
+            reading.score,
+        ),
+    )
+    if any(_disputes_digits(reading, best) for reading in readings):
+        return replace(best, score=min(best.score, DISPUTED_SCORE))
+    return best
+
+
+def _disputes_digits(reading: Phrase, best: Phrase) -> bool:
+    """Detect a substituted digit. An extra digit is usually a border or a bolt."""
+    digits, best_digits = _extract_digits(reading), _extract_digits(best)
+    return (
+        len(digits) == len(best_digits)
+        and digits != best_digits
+        and reading.score > best.score - MAX_DISSENT_SCORE_GAP
+    )
+
+
+def _extract_digits(reading: Phrase) -> str:
+    """Skip leading zeros, which are the letter O of a word such as TO."""
+    return "".join(re.findall(r"[1-9]\d*", reading.text))
