@@ -17,7 +17,7 @@ from curbsight.parser.clauses import (
     Unexplained,
 )
 from curbsight.parser.regulation import Regulation
-from curbsight.parser.schedule import find_free_periods, split_rows
+from curbsight.parser.schedule import split_rows
 from curbsight.parser.sign import Sign
 from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import TokenKind
@@ -127,9 +127,7 @@ def _find_qualifier_doubts(regulation: Regulation) -> Iterator[Doubt]:
 
 
 def _find_schedule_doubts(regulation: Regulation) -> Iterator[Doubt]:
-    if regulation.has_clause(Marker.EXCEPT) and not (
-        regulation.applies_at_other_times or find_free_periods(regulation)
-    ):
+    if regulation.has_clause(Marker.EXCEPT) and not regulation.applies_at_other_times:
         yield Doubt.STRAY_KEYWORD
     row_types = [
         {TimeRange, Days}.intersection(map(type, row)) for row in split_rows(regulation.schedule)
@@ -138,6 +136,7 @@ def _find_schedule_doubts(regulation: Regulation) -> Iterator[Doubt]:
     if (
         any(first != second for first, second in pairwise(row_types))
         or (is_cleaning and len(set(map(type, regulation.schedule))) < 2)
+        or (row_types == [{Days}] and regulation.has_type(Unexplained))
         or (regulation.schedule and regulation.kind is None)
     ):
         yield Doubt.INCOMPLETE_SCHEDULE

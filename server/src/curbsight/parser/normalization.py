@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Callable
 
 _PUNCTUATION = str.maketrans("–—−~_⁄+", "-----/&", "'’")  # noqa: RUF001
 _LETTERS_TO_DIGITS = str.maketrans(
@@ -9,21 +10,28 @@ _LETTERS_TO_DIGITS = str.maketrans(
 )
 
 _FRACTION_START_PATTERN = re.compile("(?=[¼½¾])")
-# The commonest lookalikes are digits wherever they touch a digit: 7:3O, I8:30.
-_NUMBER_PATTERN = re.compile(r"(?<![A-Z])(?=[OIL]?[0-9])[0-9OIL]+([:.][0-9OIL]{2})?(?![A-Z])")
-# Before a unit, any lookalike is a digit: BAM is 8AM, and HAM is 11AM.
-_QUANTITY_PATTERN = re.compile(
-    r"""
-    ((?<![A-Z])|(?<=TO))
-    ([0-9OILZSGB]{1,2}(:[0-9O]{2})?|H)
-    (?=[ ]?(HOUR|MINUTE|(AM|PM|HRS?|MINS?)(TO|[^A-Z]|$)))
-    """,
-    re.VERBOSE,
-)
-_ABBREVIATION_DOT_PATTERN = re.compile(r"(?<![0-9])\.|\.(?![0-9])")
-# "7 P M", but not the M-F of "7P M-F".
-_SPACED_MERIDIEM_PATTERN = re.compile(r"(?<=[0-9]) ?([AP]) M\b(?! ?- ?[A-Z])")
 _RUN_PATTERN = re.compile(r"(?:[A-Z0-9]|(?<=[0-9])[:.](?=[0-9]))+|[-/&,#$]")
+
+
+def _restore_digits(match: re.Match[str]) -> str:
+    return match[0].translate(_LETTERS_TO_DIGITS)
+
+
+_QUANTITY = r"((?<![A-Z])|(?<=TO))([0-9OILZSGB]{1,2}(:[0-9O]{2})?|H)"
+_UNIT = r" ?(HOUR|MINUTE|(AM|PM|HRS?|MINS?)(TO|[^A-Z]|$))"
+# Repairs to numbers, which the vocabulary cannot correct. They apply in this order.
+_REPAIRS: tuple[tuple[str, str | Callable[[re.Match[str]], str]], ...] = (
+    # The commonest lookalikes are digits wherever they touch a digit: 7:3O, I8:30.
+    (r"(?<![A-Z])(?=[OIL]?[0-9])[0-9OIL]+([:.][0-9OIL]{2})?(?![A-Z])", _restore_digits),
+    # A dot matters only between digits: 7.30 A.M.
+    (r"(?<![0-9])\.|\.(?![0-9])", ""),
+    # "7 P M" is 7PM, but "7P M-F" is not.
+    (r"(?<=[0-9]) ?([AP]) M\b(?! ?- ?[A-Z])", r"\1M"),
+    # A small TO joins the next hour as 0 or 10: "8AM 102PM".
+    (r"(?<=[AP]M) ?[I1]?[O0](?=1?[0-9] ?[AP]M)", " TO "),
+    # Before a unit, any lookalike is a digit: BAM is 8AM, and HAM is 11AM.
+    (f"{_QUANTITY}(?={_UNIT})", _restore_digits),
+)
 
 
 def split_runs(line: str) -> list[str]:
@@ -32,12 +40,6 @@ def split_runs(line: str) -> list[str]:
     text = unicodedata.normalize("NFKD", _FRACTION_START_PATTERN.sub(" ", line))
     text = "".join(character for character in text if not unicodedata.combining(character))
     text = text.upper().translate(_PUNCTUATION)
-    text = _NUMBER_PATTERN.sub(_restore_digits, text)
-    text = _ABBREVIATION_DOT_PATTERN.sub("", text)
-    text = _SPACED_MERIDIEM_PATTERN.sub(r"\1M", text)
-    text = _QUANTITY_PATTERN.sub(_restore_digits, text)
+    for pattern, replacement in _REPAIRS:
+        text = re.sub(pattern, replacement, text)
     return _RUN_PATTERN.findall(text)
-
-
-def _restore_digits(match: re.Match[str]) -> str:
-    return match[0].translate(_LETTERS_TO_DIGITS)

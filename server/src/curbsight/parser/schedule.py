@@ -23,7 +23,7 @@ from curbsight.signs.rule import ALL_DAYS
 
 def build_windows(regulation: Regulation) -> tuple[Window, ...]:
     """Return the windows in which `regulation` applies. With no schedule, that is all times."""
-    if free_periods := find_free_periods(regulation):
+    if free_periods := _find_free_periods(regulation):
         return invert_windows(_expand_schedule(free_periods))
     return _expand_schedule(regulation.schedule)
 
@@ -50,10 +50,12 @@ def split_rows(schedule: Sequence[ScheduleClause]) -> list[list[ScheduleClause]]
     return [[clause for clauses in row.values() for clause in clauses] for row in rows]
 
 
-def find_free_periods(regulation: Regulation) -> Sequence[ScheduleClause]:
+def _find_free_periods(regulation: Regulation) -> Sequence[ScheduleClause]:
     """Return the schedule of a sign that posts when it does not apply, or nothing."""
     if regulation.headings == [Heading.PARKING_PERMITTED]:
         return regulation.schedule
+    if not regulation.is_total_ban:
+        return ()
     match [
         clause
         for clause in regulation.clauses
@@ -108,7 +110,8 @@ def _combine_days(clauses: Sequence[Days]) -> Iterator[Window]:
     included = [clause for clause in clauses if not clause.is_excluded]
     days_by_weeks: dict[tuple[int, ...], set[int]] = defaultdict(set)
     for clause in included or [Days(frozenset(ALL_DAYS))]:
-        days_by_weeks[clause.weeks_of_month] |= clause.days - excluded_days
+        # No sign excludes all of its own days, so such an exclusion was misread.
+        days_by_weeks[clause.weeks_of_month] |= (clause.days - excluded_days) or clause.days
     for weeks, days in days_by_weeks.items():
         yield Window(
             days=tuple(sorted(days)),

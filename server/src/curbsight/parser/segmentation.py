@@ -11,6 +11,7 @@ from curbsight.parser.clauses import (
     Heading,
     HeadingClause,
     Marker,
+    PermitExemption,
     ScheduleClause,
     TimeLimit,
 )
@@ -40,7 +41,11 @@ def _starts_regulation(clause: Clause, current: Regulation, rest: Sequence[Claus
     if current.has_clause(Marker.OTHER_SIGN):
         return isinstance(clause, HeadingClause) and clause is not Heading.RESERVED_FOR_UNKNOWN
     if current.kind is None:
-        return False
+        # The rest of a sign whose heading is in another panel, or was missed.
+        is_remainder = current.has_clause(PermitExemption(), Marker.PARKING)
+        return (
+            clause in BANS and is_remainder and current.has_type(PermitExemption | ScheduleClause)
+        )
     match clause:
         case Marker.OTHER_SIGN:
             return True

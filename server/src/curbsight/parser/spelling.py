@@ -16,6 +16,8 @@ NUMBER_PATTERN = re.compile(r"[0-9]+([:.][0-9]+)?")
 _MIN_CORRECTED_LENGTH = 5
 _CORRECTABLE_WORDS = [word for word in CANONICAL_WORDS if len(word) >= _MIN_CORRECTED_LENGTH]
 _MAX_WORD_LENGTH = max(map(len, CANONICAL_WORDS)) + 1
+# Longer than any printed line. Splitting takes time quadratic in the length.
+_MAX_RUN_LENGTH = 48
 
 # Phrases that fill a line, and are distinctive enough to survive several wrong letters.
 _HEADINGS = {
@@ -55,6 +57,8 @@ class Word:
 @lru_cache(maxsize=4096)
 def split_words(run: str) -> tuple[Word, ...]:
     """Return the most likely words of a run without spaces: N0PARKING8AM is NO PARKING 8 AM."""
+    if run in CANONICAL_WORDS or len(run) > _MAX_RUN_LENGTH:
+        return (Word(run),)
     best_splits: dict[int, tuple[int, tuple[Word, ...]]] = {0: (0, ())}
     for end in range(1, len(run) + 1):
         candidates = [
@@ -67,11 +71,13 @@ def split_words(run: str) -> tuple[Word, ...]:
     return best_splits[len(run)][1] if len(run) in best_splits else (Word(run),)
 
 
-def correct_heading(runs: list[str]) -> list[str] | None:
-    """Return the words of the phrase of which `runs`, a whole line, is a damaged reading."""
+def correct_line(runs: list[str]) -> list[str] | None:
+    """Return the word or phrase of which `runs`, a whole line, is a damaged reading, if any."""
     letters = "".join(runs)
-    if not letters.isalpha() or letters in _HEADINGS or all(run in CANONICAL_WORDS for run in runs):
+    if not letters.isalpha() or all(run in CANONICAL_WORDS for run in runs):
         return None
+    if letters in CANONICAL_WORDS or letters in _HEADINGS:
+        return [letters] if len(runs) > 1 else None
     candidates = [text for text in _HEADINGS if text[0] == letters[0] and len(text) >= len(letters)]
     match = process.extractOne(
         letters, candidates, scorer=fuzz.ratio, score_cutoff=_MIN_HEADING_SIMILARITY

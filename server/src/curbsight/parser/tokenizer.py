@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from curbsight.parser.normalization import split_runs
 from curbsight.parser.short_words import correct_short_words
-from curbsight.parser.spelling import NUMBER_PATTERN, correct_heading, split_words
+from curbsight.parser.spelling import NUMBER_PATTERN, correct_line, split_words
 from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import CANONICAL_WORDS, KINDS_BY_PHRASE, TokenKind
 from curbsight.signs.panel import Panel, Symbol, SymbolKind, TextLine
@@ -44,8 +44,8 @@ def _tokenize_symbol(symbol: Symbol, line_index: int) -> Token:
 
 def _tokenize_line(line: TextLine, line_index: int) -> Iterator[Token]:
     runs = split_runs(line.text)
-    heading = correct_heading(runs)
-    for run in heading or runs:
+    corrected_runs = correct_line(runs)
+    for run in corrected_runs or runs:
         for word_index, word in enumerate(split_words(run)):
             text = CANONICAL_WORDS.get(word.spelling, word.spelling)
             yield Token(
@@ -54,7 +54,7 @@ def _tokenize_line(line: TextLine, line_index: int) -> Iterator[Token]:
                 word.spelling,
                 line_index,
                 line.score,
-                is_corrected=word.is_corrected or heading is not None,
+                is_corrected=word.is_corrected or corrected_runs is not None,
                 is_attached=word_index > 0,
             )
 

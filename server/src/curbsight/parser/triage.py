@@ -17,7 +17,6 @@ _PARKING_KINDS = {
     TokenKind.SPACE,
 }
 _INCOMPLETE_CLAUSES = (
-    Marker.PARKING,
     Marker.EXCEPT,
     Marker.OTHER_TIMES,
 )
@@ -46,6 +45,8 @@ def is_unread_sign(sign: Sign) -> bool:
             or clause in _INCOMPLETE_CLAUSES
             for clause in sign.clauses
         )
+        or any(token.text.startswith("PARKING") for token in sign.tokens)
+        or (Marker.TOW_AWAY in sign.clauses and bool(sign.unexplained_tokens))
         or keyword_count >= _MIN_KEYWORD_SHARE * len(sign.tokens)
     )
 

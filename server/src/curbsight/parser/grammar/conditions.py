@@ -6,8 +6,8 @@ from curbsight.parser.grammar.free_text import accept_free_text
 from curbsight.parser.vocabulary import TokenKind
 
 _TRIGGER_KINDS = {TokenKind.TRIGGER, TokenKind.OCCASION}
-_WORD_KINDS = {*_TRIGGER_KINDS, TokenKind.WHEN, TokenKind.FILLER, TokenKind.UNKNOWN}
-_DETAIL_KINDS = {*_WORD_KINDS, TokenKind.NUMBER, TokenKind.MEASURE, TokenKind.DASH, TokenKind.OR}
+_KNOWN_KINDS = {*_TRIGGER_KINDS, TokenKind.WHEN, TokenKind.FILLER, TokenKind.MEASURE}
+_DETAIL_KINDS = {*_KNOWN_KINDS, TokenKind.UNKNOWN, TokenKind.NUMBER, TokenKind.DASH, TokenKind.OR}
 
 
 def parse_condition(cursor: Cursor) -> Condition | None:
@@ -16,9 +16,12 @@ def parse_condition(cursor: Cursor) -> Condition | None:
     A condition stops a rule from prohibiting, so WHEN before unknown words is not enough.
     """
     has_conjunction = cursor.accept_text("&", "OR") is not None
-    if not cursor.has_kind(*_WORD_KINDS):
+    if not cursor.has_kind(*_KNOWN_KINDS, TokenKind.UNKNOWN):
         return None
-    tokens = accept_free_text(cursor, lambda token: token.kind in _DETAIL_KINDS)
+    legible_lines = {token.line_index for token in cursor.tokens if token.kind in _KNOWN_KINDS}
+    tokens = accept_free_text(
+        cursor, lambda token: token.kind in _DETAIL_KINDS and token.line_index in legible_lines
+    )
     kinds = {token.kind for token in tokens}
     if not kinds & _TRIGGER_KINDS:
         return None

@@ -17,6 +17,8 @@ _UNIT_MINUTES = {
 _METERED_UNITS = (TokenKind.METERED_HOUR, TokenKind.METERED_MINUTE)
 # A larger number without a unit is taken as minutes, the stricter reading.
 _MAX_IMPLIED_HOURS = 4
+# 12P is more often a misread 1/2P than twelve hours.
+_FRACTIONS_WITHOUT_SLASH = {12: Fraction(1, 2), 14: Fraction(1, 4)}
 # Any other limit, such as 21 hours, is a misreading.
 _POSTED_LIMIT_MINUTES = {
     *(1, 2, 3),
@@ -79,20 +81,23 @@ def _parse_limit_without_unit(cursor: Cursor) -> TimeLimit | None:
     if amount is None or not cursor.has_kind(TokenKind.PARKING, TokenKind.PAYMENT):
         return None
     unit_minutes = MINUTES_PER_HOUR if amount <= _MAX_IMPLIED_HOURS else 1
-    return TimeLimit(int(amount * unit_minutes), is_ambiguous=True)
+    return TimeLimit(int(amount * unit_minutes))
 
 
 def _parse_hours_before_p(cursor: Cursor) -> TimeLimit | None:
     """Australian 2P is two hours."""
     amount = _parse_amount(cursor)
-    return TimeLimit(int(amount * MINUTES_PER_HOUR)) if amount and cursor.accept_text("P") else None
+    if amount is None or not cursor.accept_text("P"):
+        return None
+    hours = _FRACTIONS_WITHOUT_SLASH.get(int(amount), amount)
+    return TimeLimit(int(hours * MINUTES_PER_HOUR), is_ambiguous=hours != amount)
 
 
 def _parse_minutes_after_p(cursor: Cursor) -> TimeLimit | None:
-    """Australian P10 is ten minutes."""
-    if not cursor.accept_text("P") or cursor.can_parse(
-        parse_time_range, _parse_limit_with_unit, _parse_hours_before_p
-    ):
+    """Australian P10 is ten minutes. After a dash it is a part number."""
+    if cursor.has_kind(TokenKind.DASH, offset=-1) or not cursor.accept_text("P"):
+        return None
+    if cursor.can_parse(parse_time_range, _parse_limit_with_unit, _parse_hours_before_p):
         return None
     number = cursor.accept_token(lambda token: token.text.isdigit())
     return TimeLimit(int(number.text)) if number else None

@@ -42,7 +42,11 @@ def parse_exemption(cursor: Cursor) -> list[Clause] | None:
     if has_except and (condition := cursor.try_parse(parse_condition)):
         return [Exemption(f"Except {condition.text.lower()}")]
     group = _parse_group(cursor)
-    if not group.tokens or not (cursor.accept_kind(TokenKind.EXCEPTED) or has_except):
+    # Unknown words alone may be misread days, which must not pass for an exemption.
+    is_understood = group.has_kind(
+        *_CLASS_KINDS, TokenKind.PERMIT, TokenKind.ZONE, TokenKind.FILLER
+    )
+    if not is_understood or not (cursor.accept_kind(TokenKind.EXCEPTED) or has_except):
         return None
     if group.is_permit_holders:
         cursor.accept_text("ONLY")

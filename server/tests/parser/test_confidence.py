@@ -1,0 +1,59 @@
+import pytest
+
+from curbsight.parser.pole import parse_panels
+from curbsight.signs.panel import Symbol, SymbolKind, TextLine
+from curbsight.signs.reading import FAILURE_THRESHOLD, WARNING_THRESHOLD
+from tests.parser.helpers import build_panel, parse_pole
+
+
+def test_fully_understood_pole_has_full_confidence():
+    assert parse_pole("NO STOPPING ←", "3 HOUR PARKING 9AM-5PM MON-FRI →").confidence == 1
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("3 HOUR PARKING\n9AM-5PM\nCITY OF RIVERTON", id="city name"),
+        pytest.param("3 HOUR PARKING\n9AM-5PM\nDPW R7-108", id="part number"),
+        pytest.param("NO PARKING\nANY TIME\nSKATE HARD", id="sticker on a ban"),
+        pytest.param("NO PARKLNG 9AM-5PM", id="corrected word"),
+    ],
+)
+def test_harmless_text_gives_no_warning(text):
+    assert parse_pole(text).confidence >= WARNING_THRESHOLD
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        pytest.param("3 HR PARKING CLERGY ONLY", id="reserved for unknown users"),
+        pytest.param("3 HR CLERGY PARKING", id="unknown word on a permissive sign"),
+        pytest.param("3P 9AM-5PM PERMIT HOLDERS AREA 61", id="permit neither exempt nor required"),
+        pytest.param("NO PARKING 6-8AM 3PM-", id="half a time range"),
+        pytest.param("NO PARKING 6-8AM MON &", id="lost day"),
+        pytest.param("NO PARKING 6-8AM MON XQZ", id="garbled day"),
+        pytest.param("NO PARKING 6-8AM MON-FRI 1-2PM", id="hours without their days"),
+        pytest.param("NO PARKING 6-8AM EXCEPT", id="EXCEPT without an object"),
+        pytest.param("NO PARKING WHEN FERRY DOCKS", id="unknown condition"),
+        pytest.param("NO PARKING 3:00-5:00", id="morning or afternoon"),
+        pytest.param("NO PARKING 9AM-8AM", id="implausibly long window"),
+        pytest.param("NO PARKING STREET SWEEPING FRI", id="street cleaning without hours"),
+        pytest.param("12P 9AM-5PM", id="fraction or twelve hours"),
+        pytest.param("NO STOPPING 6-8AM 3P 8AM-5PM →", id="one arrow for two regulations"),
+        pytest.param("NO STOPPING\n\n3P 9AM-5PM →", id="ban that overrides its neighbor"),
+        pytest.param("NO PARKING OTHER TIMES", id="other times without posted times"),
+    ],
+)
+def test_doubtful_text_gives_a_warning(text):
+    assert FAILURE_THRESHOLD <= parse_pole(text).confidence < WARNING_THRESHOLD
+
+
+@pytest.mark.parametrize("element", [TextLine("9AM-5PM", 0.5), Symbol(SymbolKind.LEFT_ARROW, 0.5)])
+def test_weakly_recognized_element_gives_a_warning(element):
+    assert parse_panels([build_panel("NO WAITING", element)]).confidence < WARNING_THRESHOLD
+
+
+def test_weakly_recognized_small_print_gives_no_warning():
+    panel = build_panel("NO WAITING", TextLine("IF TOWED CALL 555-0142", 0.3))
+
+    assert parse_panels([panel]).confidence >= WARNING_THRESHOLD
