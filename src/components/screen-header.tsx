@@ -26,7 +26,11 @@ export function ScreenHeader({ title, isLarge = false, action }: ScreenHeaderPro
           {title}
         </AppText>
       )}
-      {action && <TextButton {...action} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} />}
+      {action && (
+        <View style={styles.action}>
+          <TextButton {...action} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} />
+        </View>
+      )}
     </View>
   );
 }
