@@ -31,7 +31,7 @@ export interface Links {
   openStoreSubscriptions(store: Purchase['store']): Promise<void>;
 }
 
-export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error';
+export type HapticFeedback = 'impact' | 'success' | 'warning' | 'error';
 
 export interface Haptics {
   playFeedback(feedback: HapticFeedback): void;

@@ -1,14 +1,8 @@
-import {
-  impactAsync,
-  notificationAsync,
-  NotificationFeedbackType,
-  selectionAsync,
-} from 'expo-haptics';
+import { impactAsync, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import type { HapticFeedback, Haptics } from '../system';
 
 const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
-  selection: selectionAsync,
   impact: impactAsync,
   success: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),

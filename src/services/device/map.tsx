@@ -27,7 +27,7 @@ function computeRegion(spot: Coordinates, userPosition: Coordinates): Region {
   };
 }
 
-function DeviceMapView({
+function SpotMap({
   spot,
   spotMarker,
   userPosition,
@@ -51,9 +51,8 @@ function DeviceMapView({
   return (
     <MapView
       initialRegion={region}
-      // Android reads userInterfaceStyle only when it creates the view.
-      key={colorScheme}
-      mapPadding={{ ...padding, left: 0, right: 0 }}
+      // On Android, a change of mapPadding before the map is ready crashes the app.
+      mapPadding={isReady ? { ...padding, left: 0, right: 0 } : undefined}
       onMapReady={() => setIsReady(true)}
       pitchEnabled={false}
       ref={mapRef}
@@ -67,6 +66,11 @@ function DeviceMapView({
       </Marker>
     </MapView>
   );
+}
+
+function DeviceMapView(props: MapViewProps): ReactElement {
+  // Android reads userInterfaceStyle only when it creates the view.
+  return <SpotMap key={props.colorScheme} {...props} />;
 }
 
 export function createMapService(googleMapsKey: string | undefined): MapService {

@@ -42,6 +42,12 @@ test('without a Google Maps key, only iOS has a map', () => {
   expect(createMapService(undefined).View !== null).toBe(Platform.OS === 'ios');
 });
 
+test('the map receives no padding before it is ready', () => {
+  render(buildMap(null));
+
+  expect(screen.UNSAFE_getByType(MapView).props.mapPadding).toBeUndefined();
+});
+
 test('the first user position centers the map between the user and the spot', () => {
   renderReadyMap(null);
 
