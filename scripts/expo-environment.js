@@ -1,4 +1,4 @@
-/** Runs the Expo CLI without an Expo account, network access, prompts or browser windows. */
+/** Runs the Expo CLI in offline mode, without an Expo account, telemetry or browser windows. */
 exports.EXPO_ENVIRONMENT = {
   BROWSER: 'none',
   EXPO_NO_TELEMETRY: '1',

@@ -134,15 +134,14 @@
 /* Pure black or white, also over the camera's colors. */
 @supports (-webkit-mask-clip: text) {
   .status-bar {
+    mix-blend-mode: normal;
+  }
+
+  .status-bar > * {
     backdrop-filter: grayscale(1) invert(1) contrast(100);
     mask-image: linear-gradient(black, black);
     -webkit-mask-clip: text;
     -webkit-text-fill-color: transparent;
-    mix-blend-mode: normal;
-  }
-
-  .status-bar div {
-    position: static;
   }
 }
 

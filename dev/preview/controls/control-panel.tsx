@@ -15,7 +15,7 @@ interface ControlPanelProps {
 export function ControlPanel({ environment, onRestartApp }: ControlPanelProps): ReactElement {
   return (
     <section aria-label="Preview controls" className="controls">
-      <p>Test login: any @example.com address with code {TEST_CODE}.</p>
+      <p>Login: any @example.com address, code {TEST_CODE}</p>
       <CameraControls environment={environment} />
       <DeviceControls device={environment.device} onRestartApp={onRestartApp} />
       <ApiControls inMemoryApi={environment.inMemoryApi} />
