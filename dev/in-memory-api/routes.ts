@@ -160,6 +160,7 @@ export const HANDLERS: Handlers = {
     return { spot: account.getSpot() };
   },
 
+  'POST /subscription/app-store-notifications': () => undefined,
   'POST /subscription/verify': async (context) => {
     const account = requireAccount(context);
     const { store, receipt } = await context.request.json();
