@@ -14,6 +14,7 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center';
+  maxFontSizeMultiplier?: number;
 }
 
 export function AppText({

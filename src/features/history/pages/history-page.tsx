@@ -69,7 +69,7 @@ export function HistoryPage(): ReactElement {
     <Banner
       action={{ label: 'Retry', onPress: refreshList }}
       icon={isOffline ? 'cloud-offline' : 'alert-circle'}
-      message="Showing the scans saved on this phone."
+      message="Showing saved scans."
       title={isOffline ? 'You’re offline' : 'Couldn’t refresh'}
       tone="neutral"
     />

@@ -52,7 +52,7 @@ export const UPLOAD_FAILURES: Record<UploadFailure, UploadFailureDetails> = {
     icon: 'speedometer',
     tone: 'warning',
     title: 'Too many photos in a row',
-    message: 'Your photo is safe. Wait a little, then retry.',
+    message: 'Your photo is safe. Retry in a moment.',
     summary: 'Too many photos, will retry',
   },
   quota_exceeded: {
