@@ -4,9 +4,9 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, or_, select
-from sqlalchemy.orm import joinedload, undefer
+from sqlalchemy.orm import joinedload, selectinload, undefer
 
-from curbsight.scans.models import Scan
+from curbsight.scans.models import HISTORY_INDEX, Scan
 from curbsight.scans.queries import get_scan, is_unexpired
 from curbsight.scans.retention import delete_scans
 from curbsight.scans.schemas import ScanDetail, ScanPage
@@ -24,7 +24,9 @@ def list_scans(services: Services, user_id: UUID, cursor: str | None, limit: int
     now = services.clock()
     query = (
         select(Scan)
-        .options(joinedload(Scan.reminder))
+        # Without the hint, MySQL reads and sorts the user's whole history for each page.
+        .with_hint(Scan, f"FORCE INDEX ({HISTORY_INDEX.name})")
+        .options(selectinload(Scan.reminder))
         .where(Scan.user_id == user_id, is_unexpired(now))
         .order_by(Scan.taken_at.desc(), Scan.id.desc())
         .limit(limit + 1)

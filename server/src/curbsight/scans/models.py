@@ -100,6 +100,6 @@ class Scan(Base):
         self.requeue_at = None
 
 
-Index("ix_scans_history", Scan.user_id, Scan.taken_at, Scan.id)
+HISTORY_INDEX = Index("ix_scans_history", Scan.user_id, Scan.taken_at, Scan.id)
 Index("ix_scans_status", Scan.user_id, Scan.status, Scan.taken_at)
 Index("ix_scans_spot", Scan.user_id, Scan.is_spot, Scan.taken_at)

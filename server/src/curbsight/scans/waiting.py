@@ -15,7 +15,7 @@ from curbsight.services import Services
 logger = logging.getLogger(__name__)
 
 # After this long without an event the row is read again, in case the event was lost.
-POLL_INTERVAL_SECONDS = 3
+POLL_INTERVAL_SECONDS = 5
 
 
 async def wait_for_result(services: Services, user_id: UUID, scan_id: UUID) -> ScanDetail:
