@@ -36,7 +36,8 @@ def test_query_count_does_not_grow_with_the_history(premium_account, engine, pat
     assert len(count_rows_read_per_query(engine, premium_account, path)) == expected_count
 
 
-def test_no_query_reads_the_whole_history(premium_account, engine, path):
-    copy_scan(engine, premium_account.create_scan(**LOCATION)["id"], HISTORY_SIZE)
+@pytest.mark.parametrize("location", [LOCATION, {}], ids=["located", "unlocated"])
+def test_no_query_reads_the_whole_history(premium_account, engine, path, location):
+    copy_scan(engine, premium_account.create_scan(**location)["id"], HISTORY_SIZE)
 
     assert max(count_rows_read_per_query(engine, premium_account, path)) < HISTORY_SIZE / 10
