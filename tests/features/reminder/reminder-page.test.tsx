@@ -63,7 +63,7 @@ describe('lead time', () => {
 
     await setClock(device, getTimeToday('17:00'));
 
-    expect(screen.getByText('No deadline ahead')).toBeOnTheScreen();
+    expect(screen.getByText('Your time is up')).toBeOnTheScreen();
   });
 
   it('can be the evening before a morning deadline', async () => {

@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/app-text';
-import { Spacing } from '@/constants/design';
+import { MAX_FIXED_FONT_SCALE, Spacing } from '@/constants/design';
 import { type Deadline, getDeadlineLabel } from '@/features/verdict/lib/deadlines';
 import { useTheme } from '@/hooks/use-theme';
-import { formatRelativeDay, formatTime, formatTimeLeft, hasPassed } from '@/lib/time';
+import { formatRelativeDay, formatTime, formatTimeLeft } from '@/lib/time';
 import { useServices } from '@/services';
 
 const MIN_DIAMETER = 184;
@@ -15,7 +15,6 @@ const WINDOW_HEIGHT_RATIO = 0.27;
 // These keep the text inside the ring.
 const TIME_SIZE_RATIO_24_HOUR = 0.21;
 const TIME_SIZE_RATIO_12_HOUR = 0.155;
-const MAX_RING_FONT_SCALE = 1.4;
 
 // In units of the 100 × 100 view box.
 const RING = { cx: 50, cy: 50, r: 46.5, strokeWidth: 6, fill: 'none' };
@@ -40,28 +39,25 @@ export function CountdownRing({
   const baseDiameter = isCompact
     ? MIN_DIAMETER
     : Math.max(MIN_DIAMETER, height * WINDOW_HEIGHT_RATIO);
-  const diameter = baseDiameter * Math.min(Math.max(fontScale, 1), MAX_RING_FONT_SCALE);
+  const diameter = baseDiameter * Math.min(Math.max(fontScale, 1), MAX_FIXED_FONT_SCALE);
   const endMs = Date.parse(deadline.timestamp);
   const remainingRatio = (endMs - now.getTime()) / (endMs - Date.parse(parkedAt));
-  const isOver = hasPassed(deadline.timestamp, now);
   const day = formatRelativeDay(deadline.moveBy, now);
   const timeSize =
     baseDiameter * (uses24HourClock ? TIME_SIZE_RATIO_24_HOUR : TIME_SIZE_RATIO_12_HOUR);
-  const textProps = { align: 'center', maxFontSizeMultiplier: MAX_RING_FONT_SCALE } as const;
+  const textProps = { align: 'center', maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE } as const;
 
   return (
     <View accessible role="timer" style={[styles.ring, { width: diameter }]}>
       <Svg style={StyleSheet.absoluteFill} viewBox="0 0 100 100">
         <Circle {...RING} stroke={colors.border} />
-        {!isOver && (
-          <Circle
-            {...RING}
-            stroke={colors.warningFill}
-            strokeDasharray={[CIRCUMFERENCE * remainingRatio, CIRCUMFERENCE]}
-            strokeLinecap="round"
-            transform="rotate(-90 50 50)"
-          />
-        )}
+        <Circle
+          {...RING}
+          stroke={colors.warningFill}
+          strokeDasharray={[CIRCUMFERENCE * remainingRatio, CIRCUMFERENCE]}
+          strokeLinecap="round"
+          transform="rotate(-90 50 50)"
+        />
       </Svg>
       <AppText {...textProps} color="neutral" variant="eyebrow">
         {getDeadlineLabel(deadline)}
@@ -78,8 +74,8 @@ export function CountdownRing({
           {day}
         </AppText>
       )}
-      <AppText {...textProps} color={isOver ? 'danger' : 'neutral'} variant="detail">
-        {isOver ? 'Time is up' : `${formatTimeLeft(deadline.timestamp, now)} left`}
+      <AppText {...textProps} color="neutral" variant="detail">
+        {formatTimeLeft(deadline.timestamp, now)} left
       </AppText>
     </View>
   );

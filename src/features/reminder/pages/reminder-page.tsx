@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useScan } from '@/api/queries';
 import type { ScanDetail } from '@/api/types';
-import { StateView } from '@/components/state-view';
+import { StateView, type StateViewProps } from '@/components/state-view';
 import { FollowUpSheet } from '@/features/reminder/components/follow-up-sheet';
 import { ReminderForm } from '@/features/reminder/components/reminder-form';
 import { ReminderLayout } from '@/features/reminder/components/reminder-layout';
@@ -15,6 +15,21 @@ import { useOpenSettings } from '@/hooks/use-open-settings';
 import { usePermission } from '@/hooks/use-permission';
 import { SECOND_MS } from '@/lib/time';
 import type { RootScreenProps } from '@/navigation/routes';
+
+const PASSED_DEADLINE_STATE: StateViewProps = {
+  icon: 'alarm',
+  tone: 'danger',
+  title: 'Your time is up',
+  message: 'The deadline has passed. Move your car, or scan again.',
+};
+
+// Also shown for a NO and for an unsigned side, so it must not read as permission.
+const NO_DEADLINE_STATE: StateViewProps = {
+  icon: 'alarm',
+  tone: 'warning',
+  title: 'No reminder for this side',
+  message: 'Check the verdict before you leave your car here.',
+};
 
 export function ReminderPage({ route }: RootScreenProps<'Reminder'>): ReactElement {
   const { scanId } = route.params;
@@ -40,12 +55,7 @@ function ScanReminder({ scan }: { scan: ScanDetail }): ReactElement {
   if (!sideVerdict || !nextDeadline) {
     return (
       <ReminderLayout scanId={scan.id}>
-        <StateView
-          icon="alarm"
-          message="There’s no time to count down to. Check the verdict before you leave your car here."
-          title="No deadline ahead"
-          tone="neutral"
-        />
+        <StateView {...(sideVerdict?.parkUntil ? PASSED_DEADLINE_STATE : NO_DEADLINE_STATE)} />
       </ReminderLayout>
     );
   }

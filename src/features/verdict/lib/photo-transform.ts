@@ -10,17 +10,17 @@ export interface Dimensions {
   height: number;
 }
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** Scales the photo around its centre, then moves that centre by `x`, `y` from the viewport's. */
-export interface PhotoTransform extends Point {
+interface PhotoTransform extends Point {
   scale: number;
 }
 
-export interface PhotoLayout {
+interface PhotoLayout {
   viewport: Dimensions;
   /** The photo's size at scale 1, at which it fits inside `viewport`. */
   photo: Dimensions;

@@ -18,7 +18,7 @@ export interface ScheduleSegment {
   end: number;
 }
 
-export interface ScheduleDay {
+interface ScheduleDay {
   label: string;
   /** The whole day in words, for screen readers. */
   description: string;
