@@ -16,8 +16,8 @@ test('a pending scan is sent on reconnect and counted once', async ({ app }) => 
   await expect(app.getButton('2 of 3 left')).toBeVisible();
 });
 
-test('a pending scan gets its verdict after a restart', async ({ app, page }) => {
-  await page.reload();
+test('a pending scan gets its verdict after a restart', async ({ app }) => {
+  await app.pressControl('Restart app');
   await app.setAirplaneMode(false);
 
   await app.openTab('History');
