@@ -2,6 +2,18 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const { configs: typescriptConfigs } = require('typescript-eslint');
 
+// A feature may import only the features before it, so that no two depend on each other.
+const FEATURES = [
+  'auth',
+  'paywall',
+  'reminder',
+  'verdict',
+  'scan',
+  'car-finder',
+  'history',
+  'account',
+];
+
 module.exports = defineConfig([
   globalIgnores([
     '**/.expo/',
@@ -31,6 +43,12 @@ module.exports = defineConfig([
               from: './src/services/device',
               message: 'Only entry points import device services. Call useServices() instead.',
             },
+            ...FEATURES.map((feature, index) => ({
+              target: `./src/features/${feature}`,
+              from: './src/features',
+              except: FEATURES.slice(0, index + 1),
+              message: 'Move code that both features need to src/components, src/hooks or src/lib.',
+            })),
           ],
         },
       ],

@@ -10,8 +10,8 @@ import { SessionProvider, useSessionStore } from '@/features/auth/session-store'
 import { PendingPurchaseProvider } from '@/features/paywall/pending-purchase-store';
 import { ReminderProvider } from '@/features/reminder/reminder-store';
 import { PendingScanProvider } from '@/features/scan/pending-scan-store';
-import { SideProvider } from '@/features/verdict/side-store';
 import { AppearanceProvider } from '@/hooks/use-appearance';
+import { SideProvider } from '@/hooks/use-chosen-side';
 import { Navigation } from '@/navigation/navigation';
 import { type Services, ServicesProvider } from '@/services';
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { ScanSummary, Side } from '@/api/types';
 import type { LeadTime } from '@/features/reminder/lib/lead-times';
-import type { Deadline } from '@/features/verdict/lib/deadlines';
+import type { Deadline } from '@/lib/deadlines';
 import { definePersistedStore } from '@/lib/persisted-store';
 import type { NotificationText } from '@/services';
 

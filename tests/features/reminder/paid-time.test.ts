@@ -1,5 +1,5 @@
 import { applyPaidTime, createPaidDeadline } from '@/features/reminder/lib/paid-time';
-import { listDeadlines } from '@/features/verdict/lib/deadlines';
+import { listDeadlines } from '@/lib/deadlines';
 import { getCannedTime } from '@dev/in-memory-api/canned-week';
 import { READINGS } from '@dev/in-memory-api/readings';
 

@@ -5,9 +5,10 @@ import { ConfirmSheet } from '@/components/confirm-sheet';
 import { Icon } from '@/components/icon';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
-import { useOpenStore } from '@/features/account/hooks/use-open-store';
+import { STORE_NAMES } from '@/constants/stores';
 import { useSignOut } from '@/features/account/hooks/use-sign-out';
-import { isBillingActive, STORE_NAMES } from '@/features/account/lib/subscription-text';
+import { isBillingActive } from '@/features/account/lib/subscription-text';
+import { useOpenStore } from '@/features/paywall/hooks/use-open-store';
 import { useRootNavigation } from '@/navigation/routes';
 
 export function AccountActions(): ReactElement {

@@ -8,9 +8,9 @@ import { Banner } from '@/components/banner';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { Skeleton } from '@/components/skeleton';
-import { PaymentFailedBanner } from '@/features/account/components/payment-failed-banner';
 import { describeSubscription } from '@/features/account/lib/subscription-text';
 import { useSession } from '@/features/auth/session-store';
+import { PaymentFailedBanner } from '@/features/paywall/components/payment-failed-banner';
 import { usePendingPurchase } from '@/features/paywall/pending-purchase-store';
 import { useRootNavigation } from '@/navigation/routes';
 

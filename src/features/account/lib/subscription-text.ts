@@ -1,11 +1,6 @@
 import type { Subscription, UserProfile } from '@/api/types';
 import { createTimestamp, formatDate } from '@/lib/time';
 
-export const STORE_NAMES: Record<Subscription['store'], string> = {
-  app_store: 'the App Store',
-  google_play: 'Google Play',
-};
-
 /** True while the store will charge, or retry to charge, for the subscription. */
 export function isBillingActive({ status }: Subscription): boolean {
   return status === 'active' || status === 'past_due';

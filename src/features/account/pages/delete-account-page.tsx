@@ -8,9 +8,10 @@ import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { StateView } from '@/components/state-view';
 import { TextField } from '@/components/text-field';
+import { STORE_NAMES } from '@/constants/stores';
 import { useDeleteAccount } from '@/features/account/hooks/use-delete-account';
-import { useOpenStore } from '@/features/account/hooks/use-open-store';
-import { isBillingActive, STORE_NAMES } from '@/features/account/lib/subscription-text';
+import { isBillingActive } from '@/features/account/lib/subscription-text';
+import { useOpenStore } from '@/features/paywall/hooks/use-open-store';
 import type { RootScreenProps } from '@/navigation/routes';
 
 const CONFIRMATION_WORD = 'DELETE';

@@ -13,8 +13,8 @@ import {
   type SpotMetric,
 } from '@/features/car-finder/lib/spot-text';
 import { usePaidScan } from '@/features/reminder/hooks/use-paid-scan';
-import { findSideVerdict } from '@/features/verdict/lib/sides';
-import { useChosenSide } from '@/features/verdict/side-store';
+import { useChosenSide } from '@/hooks/use-chosen-side';
+import { findSideVerdict } from '@/lib/sides';
 import { useServices } from '@/services';
 
 interface SpotMetricsProps {

@@ -5,8 +5,8 @@ import type { ScanDetail, Spot } from '@/api/types';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Spacing } from '@/constants/design';
+import { LOW_CONFIDENCE_WARNING } from '@/constants/verdicts';
 import { usePendingScans } from '@/features/scan/pending-scan-store';
-import { LOW_CONFIDENCE_WARNING } from '@/features/verdict/components/low-confidence-banner';
 
 export function SpotWarnings({ spot, scan }: { spot: Spot; scan?: ScanDetail }): ReactElement[] {
   const hasNewerPendingScan = usePendingScans().some(

@@ -2,8 +2,8 @@ import moment from 'moment';
 
 import type { ScanSide } from '@/api/types';
 import type { ColorName } from '@/constants/design';
-import { findCurrentDeadline, getDeadlineLabel } from '@/features/verdict/lib/deadlines';
-import { MOVE_REASON_TEXT } from '@/features/verdict/lib/move-reasons';
+import { findCurrentDeadline, getDeadlineLabel } from '@/lib/deadlines';
+import { MOVE_REASON_TEXT } from '@/lib/move-reasons';
 import {
   formatDuration,
   formatRelativeDay,

@@ -5,6 +5,7 @@ import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 
 import { isConnectionError } from '@/api/errors';
 import { refreshHistory } from '@/api/scan-cache';
+import { useHistory } from '@/api/use-history';
 import { Banner } from '@/components/banner';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
@@ -13,7 +14,6 @@ import { Spacing } from '@/constants/design';
 import { HistoryFooter } from '@/features/history/components/history-footer';
 import { HistoryPlaceholder } from '@/features/history/components/history-placeholder';
 import { HistoryRow } from '@/features/history/components/history-row';
-import { useHistory } from '@/features/history/hooks/use-history';
 import { useScanDeletion } from '@/features/history/hooks/use-scan-deletion';
 import {
   buildSections,

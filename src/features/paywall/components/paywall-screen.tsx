@@ -9,7 +9,7 @@ import { Screen } from '@/components/screen';
 import { Skeleton } from '@/components/skeleton';
 import { TextButton } from '@/components/text-button';
 import { Radius } from '@/constants/design';
-import { PaymentFailedBanner } from '@/features/account/components/payment-failed-banner';
+import { PaymentFailedBanner } from '@/features/paywall/components/payment-failed-banner';
 import { PendingPurchaseView } from '@/features/paywall/components/pending-purchase-view';
 import { PlanPicker } from '@/features/paywall/components/plan-picker';
 import { PremiumOverview } from '@/features/paywall/components/premium-overview';

@@ -4,8 +4,8 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { AppText } from '@/components/app-text';
 import { MAX_FIXED_FONT_SCALE, Spacing } from '@/constants/design';
-import { type Deadline, getDeadlineLabel } from '@/features/verdict/lib/deadlines';
 import { useTheme } from '@/hooks/use-theme';
+import { type Deadline, getDeadlineLabel } from '@/lib/deadlines';
 import { formatRelativeDay, formatTime, formatTimeLeft } from '@/lib/time';
 import { useServices } from '@/services';
 

@@ -5,7 +5,7 @@ import { ChipGroup } from '@/components/chip-group';
 import { Section } from '@/components/section';
 import { PaidTimePicker } from '@/features/reminder/components/paid-time-picker';
 import { createPaidDeadline } from '@/features/reminder/lib/paid-time';
-import { type Deadline, listDeadlines } from '@/features/verdict/lib/deadlines';
+import { type Deadline, listDeadlines } from '@/lib/deadlines';
 import { formatTimeAndDay, hasPassed } from '@/lib/time';
 import { useServices } from '@/services';
 

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/icon-button';
 import { Section } from '@/components/section';
 import { Spacing } from '@/constants/design';
 import { createPaidDeadline } from '@/features/reminder/lib/paid-time';
-import type { Deadline } from '@/features/verdict/lib/deadlines';
+import type { Deadline } from '@/lib/deadlines';
 import { addMinutes, formatTimeAndDay, hasPassed } from '@/lib/time';
 import { useServices } from '@/services';
 

@@ -3,8 +3,10 @@ import { type ReactElement, useState } from 'react';
 import type { ScanDetail, ScanSide } from '@/api/types';
 import { Banner } from '@/components/banner';
 import { ChipGroup } from '@/components/chip-group';
+import { ChosenSideLabel } from '@/components/chosen-side-label';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
+import { LowConfidenceBanner } from '@/components/low-confidence-banner';
 import { Section } from '@/components/section';
 import { CountdownRing } from '@/features/reminder/components/countdown-ring';
 import { DeadlinePicker } from '@/features/reminder/components/deadline-picker';
@@ -20,9 +22,7 @@ import {
   selectLeadTime,
 } from '@/features/reminder/lib/lead-times';
 import { useInitialReminder } from '@/features/reminder/reminder-store';
-import { ChosenSideLabel } from '@/features/verdict/components/chosen-side-label';
-import { LowConfidenceBanner } from '@/features/verdict/components/low-confidence-banner';
-import type { Deadline } from '@/features/verdict/lib/deadlines';
+import type { Deadline } from '@/lib/deadlines';
 import { formatTimeAndDay, hasPassed } from '@/lib/time';
 import { useServices } from '@/services';
 

@@ -1,5 +1,5 @@
-import { type Deadline, formatDeadline } from '@/features/verdict/lib/deadlines';
-import { MOVE_REASON_TEXT } from '@/features/verdict/lib/move-reasons';
+import { type Deadline, formatDeadline } from '@/lib/deadlines';
+import { MOVE_REASON_TEXT } from '@/lib/move-reasons';
 import type { NotificationText } from '@/services';
 
 /** The text is read at `fireAt`, so "tomorrow" is relative to that time. */

@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import type { ScanDetail } from '@/api/types';
 import type { Reminder } from '@/features/reminder/reminder-store';
-import type { Deadline } from '@/features/verdict/lib/deadlines';
+import type { Deadline } from '@/lib/deadlines';
 
 /** Paying cannot extend a stay, so a `timestamp` from `postedDeadline` on gives that deadline. */
 export function createPaidDeadline(timestamp: string, postedDeadline: Deadline): Deadline {

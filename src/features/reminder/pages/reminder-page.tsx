@@ -2,17 +2,17 @@ import { type ReactElement, useState } from 'react';
 
 import { useScan } from '@/api/queries';
 import type { ScanDetail } from '@/api/types';
+import { ScanPlaceholder } from '@/components/scan-placeholder';
 import { StateView, type StateViewProps } from '@/components/state-view';
 import { FollowUpSheet } from '@/features/reminder/components/follow-up-sheet';
 import { ReminderForm } from '@/features/reminder/components/reminder-form';
 import { ReminderLayout } from '@/features/reminder/components/reminder-layout';
-import { ScanPlaceholder } from '@/features/verdict/components/scan-placeholder';
-import { listUpcomingDeadlines } from '@/features/verdict/lib/deadlines';
-import { findSideVerdict } from '@/features/verdict/lib/sides';
-import { useChosenSide } from '@/features/verdict/side-store';
+import { useChosenSide } from '@/hooks/use-chosen-side';
 import { useNow } from '@/hooks/use-now';
 import { useOpenSettings } from '@/hooks/use-open-settings';
 import { usePermission } from '@/hooks/use-permission';
+import { listUpcomingDeadlines } from '@/lib/deadlines';
+import { findSideVerdict } from '@/lib/sides';
 import { SECOND_MS } from '@/lib/time';
 import type { RootScreenProps } from '@/navigation/routes';
 

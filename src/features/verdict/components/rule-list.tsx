@@ -11,7 +11,7 @@ import {
   formatRuleWindow,
   listRuleExceptions,
 } from '@/features/verdict/lib/rule-text';
-import { SIDE_LABELS } from '@/features/verdict/lib/sides';
+import { SIDE_LABELS } from '@/lib/sides';
 import { useServices } from '@/services';
 
 const KIND_STYLES: Record<RuleKind, { icon: IconName; tone: Tone }> = {

@@ -7,8 +7,8 @@ import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { OptionCard } from '@/components/option-card';
 import { Spacing } from '@/constants/design';
-import { SIDE_LABELS } from '@/features/verdict/lib/sides';
 import { STATUS_BADGES, type VerdictSummary } from '@/features/verdict/lib/verdict-summary';
+import { SIDE_LABELS } from '@/lib/sides';
 
 /** Multiplied by the font scale, so that the two cards stack at large text sizes. */
 const MIN_OPTION_WIDTH = 130;

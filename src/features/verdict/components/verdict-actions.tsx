@@ -5,10 +5,10 @@ import type { ScanDetail } from '@/api/types';
 import { Button } from '@/components/button';
 import { Spacing } from '@/constants/design';
 import { useReminder } from '@/features/reminder/reminder-store';
-import { listUpcomingDeadlines } from '@/features/verdict/lib/deadlines';
-import { findSideVerdict } from '@/features/verdict/lib/sides';
-import { useChosenSide } from '@/features/verdict/side-store';
+import { useChosenSide } from '@/hooks/use-chosen-side';
 import { useNow } from '@/hooks/use-now';
+import { listUpcomingDeadlines } from '@/lib/deadlines';
+import { findSideVerdict } from '@/lib/sides';
 import { useRootNavigation } from '@/navigation/routes';
 
 export function VerdictActions({ scan }: { scan: ScanDetail }): ReactElement {

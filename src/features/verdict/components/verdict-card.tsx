@@ -5,13 +5,13 @@ import type { Side } from '@/api/types';
 import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
 import { type ColorName, Radius, Spacing } from '@/constants/design';
-import { describeSide } from '@/features/verdict/lib/sides';
 import {
   STATUS_BADGES,
   type VerdictStatus,
   type VerdictSummary,
 } from '@/features/verdict/lib/verdict-summary';
 import { useTheme } from '@/hooks/use-theme';
+import { describeSide } from '@/lib/sides';
 
 /** Below this window width, a deadline in the display size does not fit on one line. */
 const MIN_DISPLAY_WIDTH = 360;

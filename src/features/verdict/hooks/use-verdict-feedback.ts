@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 
 import type { ScanDetail, Side } from '@/api/types';
 import { usePaidScan } from '@/features/reminder/hooks/use-paid-scan';
-import { describeSide } from '@/features/verdict/lib/sides';
 import {
   STATUS_BADGES,
   summarizeVerdict,
@@ -10,6 +9,7 @@ import {
 } from '@/features/verdict/lib/verdict-summary';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useNow } from '@/hooks/use-now';
+import { describeSide } from '@/lib/sides';
 import { type HapticFeedback, useServices } from '@/services';
 
 const STATUS_HAPTICS: Record<VerdictStatus, HapticFeedback> = {

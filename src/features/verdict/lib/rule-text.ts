@@ -1,8 +1,8 @@
 import moment from 'moment';
 
 import type { ScanRule } from '@/api/types';
-import { MOVE_REASON_TEXT } from '@/features/verdict/lib/move-reasons';
 import { describePermitZones } from '@/features/verdict/lib/verdict-summary';
+import { MOVE_REASON_TEXT } from '@/lib/move-reasons';
 import { DAYS_PER_WEEK, formatTime, MINUTES_PER_HOUR } from '@/lib/time';
 
 const LAST_WEEK_OF_MONTH = -1;

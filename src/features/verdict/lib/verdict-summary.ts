@@ -1,15 +1,15 @@
 import type { ScanDetail, ScanSide, Side, Verdict } from '@/api/types';
 import type { BadgeProps } from '@/components/badge';
 import { VERDICT_BADGES } from '@/constants/verdicts';
+import { getHorizon, isRecentScan } from '@/features/verdict/lib/scan-age';
 import {
   type Deadline,
   findCurrentDeadline,
   getDeadlineLabel,
   listDeadlines,
-} from '@/features/verdict/lib/deadlines';
-import { MOVE_REASON_TEXT } from '@/features/verdict/lib/move-reasons';
-import { getHorizon, isRecentScan } from '@/features/verdict/lib/scan-age';
-import { findSideVerdict } from '@/features/verdict/lib/sides';
+} from '@/lib/deadlines';
+import { MOVE_REASON_TEXT } from '@/lib/move-reasons';
+import { findSideVerdict } from '@/lib/sides';
 import { formatTimeAndDay, formatTimeLeft, hasPassed } from '@/lib/time';
 
 export type VerdictStatus = Verdict | 'expired' | 'unsigned';

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import { useScan } from '@/api/queries';
 import type { ScanDetail } from '@/api/types';
+import { ScanPlaceholder } from '@/components/scan-placeholder';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
-import { ScanPlaceholder } from '@/features/verdict/components/scan-placeholder';
 import { VerdictActions } from '@/features/verdict/components/verdict-actions';
 import { VerdictDetails } from '@/features/verdict/components/verdict-details';
 import { useVerdictFeedback } from '@/features/verdict/hooks/use-verdict-feedback';
-import { useChooseSide, useChosenSide } from '@/features/verdict/side-store';
+import { useChooseSide, useChosenSide } from '@/hooks/use-chosen-side';
 import { formatLocation } from '@/lib/location';
 import type { RootScreenProps } from '@/navigation/routes';
 

@@ -1,6 +1,6 @@
 import type { Subscription } from '@/api/types';
 import { useShowToast } from '@/components/toast';
-import { STORE_NAMES } from '@/features/account/lib/subscription-text';
+import { STORE_NAMES } from '@/constants/stores';
 import { useServices } from '@/services';
 
 /** Returns a function that opens the subscription page of the store that bills. */

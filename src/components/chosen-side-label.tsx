@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { ScanDetail } from '@/api/types';
 import { AppText } from '@/components/app-text';
-import { describeSide } from '@/features/verdict/lib/sides';
-import { useChosenSide } from '@/features/verdict/side-store';
+import { useChosenSide } from '@/hooks/use-chosen-side';
+import { describeSide } from '@/lib/sides';
 
 interface ChosenSideLabelProps {
   scan: ScanDetail;

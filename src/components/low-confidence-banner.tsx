@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/banner';
-
-export const LOW_CONFIDENCE_WARNING = 'Sign unclear — check it yourself';
+import { LOW_CONFIDENCE_WARNING } from '@/constants/verdicts';
 
 export function LowConfidenceBanner(): ReactElement {
   return <Banner icon="warning" title={LOW_CONFIDENCE_WARNING} tone="warning" />;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useUser } from '@/api/queries';
 import { Banner } from '@/components/banner';
-import { useOpenStore } from '@/features/account/hooks/use-open-store';
+import { useOpenStore } from '@/features/paywall/hooks/use-open-store';
 
 export function PaymentFailedBanner(): ReactElement | null {
   const openStore = useOpenStore();
