@@ -6,7 +6,9 @@ from typing import TypeVar
 Item = TypeVar("Item")
 
 
-def cluster_items(items: Iterable[Item], is_linked: Callable[[Item, Item], bool]) -> list[list[Item]]:
+def cluster_items(
+    items: Iterable[Item], is_linked: Callable[[Item, Item], bool]
+) -> list[list[Item]]:
     clusters: list[list[Item]] = []
     for item in items:
         merged, separate = [item], []

@@ -8,7 +8,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
-from curbsight.vision.phrase import Phrase
+from curbsight.vision.content import Phrase
 
 # A first reading below this score is texture or a bolt, and is not repeated.
 MIN_RETRY_SCORE = 0.4

@@ -1,26 +1,36 @@
 """The vision stage's entry point: a photo in, the subject pole's panels out."""
 
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import replace
 
-import numpy as np
+from cv2.typing import MatLike
 
-from curbsight.signs.panel import Panel, Symbol, TextLine
-from curbsight.vision.clustering import cluster_items
-from curbsight.vision.geometry import Rectangle, enclose_points, enclose_rectangles
-from curbsight.vision.location import select_pole_phrases
+from curbsight.signs.panel import Panel, Symbol, SymbolKind, TextLine
+from curbsight.vision.content import PanelContent, Phrase
+from curbsight.vision.geometry import Points, TextBox, enclose_points, fit_text_box
 from curbsight.vision.ocr import OcrEngine, ParkingWordCounter
-from curbsight.vision.panel_detection import find_owner, find_panel_rectangles
-from curbsight.vision.panel_reading import PanelContent, read_panel
-from curbsight.vision.phrase import Phrase
+from curbsight.vision.panel_assignment import assign_to_panels
+from curbsight.vision.panel_reading import read_panel
+from curbsight.vision.pole_selection import (
+    are_on_same_pole,
+    select_pole_panels,
+    select_pole_phrases,
+)
 from curbsight.vision.reading_order import order_elements
-from curbsight.vision.rectification import rectify_pole
-from curbsight.vision.symbols.detector import SymbolDetector
-from curbsight.vision.text_detection import TextBox
+from curbsight.vision.rectification import PoleView, rectify_pole
+from curbsight.vision.symbols.detector import DetectedSymbol, SymbolDetector
+from curbsight.vision.truncation import is_cut_off
+from curbsight.vision.warping import get_image_bounds, warp_quadrilateral
 
-SEARCH_LENGTHS = (640, 1280)
-MIN_ARROW_SCORE = 0.4
-MIN_PICTOGRAM_SCORE = 0.5
-DEBUG = {}
+# The photo's longer side in pixels at each scan. The second runs if the first finds no pole.
+SCAN_LENGTHS = (640, 1280)
+# The longest line's width in pixels in each view. The networks err differently at each scale.
+VIEW_LINE_WIDTHS = (190, 240)
+# A scanned phrase that scores lower was read too small or too skewed to be of further use.
+MIN_SCANNED_SCORE = 0.8
+MIN_VIEW_COVERAGE = 0.7
+# A region without words is a sign only if it has a symbol with this score.
+MIN_LONE_SYMBOL_SCORE = 0.8
 
 
 class PanelExtractor:
@@ -28,47 +38,88 @@ class PanelExtractor:
         self._engine = OcrEngine(thread_count, count_parking_words)
         self._symbol_detector = SymbolDetector(thread_count)
 
-    def extract_panels(self, photo) -> list[Panel]:
-        DEBUG.clear()
-        for length in SEARCH_LENGTHS:
-            phrases = self._engine.scan_photo(photo, length / max(SEARCH_LENGTHS[0], *photo.shape))
-            if seeds := select_pole_phrases(phrases):
-                break
-        else:
-            return []
-        view = rectify_pole(photo, seeds)
+    def extract_panels(self, photo: MatLike) -> Iterator[list[Panel]]:
+        """Yield the pole's panels once per view of the RGB `photo`, or nothing if it has no pole.
 
-        def project(p):
-            c = view.map_from_photo(p.box.corners)
-            return replace(p, box=TextBox(enclose_points((c + np.roll(c, 1, axis=0)) / 2)))
+        Each view is built on demand, from the text that the previous one revealed.
+        """
+        phrases = self._scan_photo(photo)
+        for line_width in VIEW_LINE_WIDTHS:
+            pole_phrases = select_pole_phrases(phrases)
+            if not pole_phrases:
+                return
+            view = rectify_pole(photo, pole_phrases, line_width)
+            panels = self._read_view(view, phrases)
+            yield [_build_panel(panel, panels, view) for panel in order_elements(panels)]
+            phrases = [
+                _map_phrase(phrase, view.map_to_photo)
+                for panel in panels
+                for phrase in panel.phrases
+            ]
 
-        bounds = Rectangle(0, 0, *view.image.shape[1::-1])
-        known = [project(p) for p in phrases if p.score > .8 or p in seeds]
-        known = [p for p in known if bounds.measure_coverage(p.rectangle) > .7]
-        detection = self._symbol_detector.detect_symbols(view.image)
-        symbols = [s for s in detection.symbols if s.score >= (MIN_ARROW_SCORE if "arrow" in s.kind else MIN_PICTOGRAM_SCORE)]
-        rects = [r for r in find_panel_rectangles(detection.panel_map) if r.width > .4 * view.line_width]
-        orphans = [p for p in known if p.parking_word_count and sum(g.measure_coverage(p.rectangle) for g in rects) < .5]
-        for c in cluster_items(orphans, lambda a, b: a.rectangle.measure_overlap_x(b.rectangle) > 0 and a.rectangle.measure_overlap_y(b.rectangle) > -.5 * view.line_width):
-            rects.append(enclose_rectangles(b.rectangle for b in c).add_margin(10, 10))
-        regions = [PanelContent(r, [p for p in known if find_owner(p.rectangle, rects) == r], [s for s in symbols if find_owner(s.rectangle, rects) == r]) for r in rects]
+    def _scan_photo(self, photo: MatLike) -> list[Phrase]:
+        for length in SCAN_LENGTHS:
+            # The first scan enlarges no photo, and the second at most doubles it.
+            scale = length / max(SCAN_LENGTHS[0], *photo.shape)
+            phrases = self._engine.scan_photo(photo, scale)
+            if any(phrase.parking_word_count for phrase in phrases):
+                return phrases
+        return self._find_pictogram_phrases(photo)
 
-        def linked(a, b):
-            a, b = a.rectangle, b.rectangle
-            narrow, wide = sorted((a.width, b.width))
-            return wide < 2.6 * narrow and (a.measure_overlap_x(b) > .3 * narrow or (a.measure_overlap_x(b) > -.25 * narrow and a.measure_overlap_y(b) > .5 * min(a.height, b.height)))
-
-        count = lambda g: sum(p.parking_word_count for p in g.phrases)
-        anchors = [g for g in regions if count(g)]
-        DEBUG.update(view=view, regions=regions, symbols=detection.symbols, map=detection.panel_map)
-        regions = [read_panel(self._engine, view, g, rects) for g in regions if any(linked(g, a) for a in anchors)]
-        regions = [g for g in regions if any(len(p.text) > 1 for p in g.phrases) or any(s.score > .8 for s in g.symbols)]
-        pole = max(cluster_items(regions, linked), key=lambda c: sum(map(count, c)), default=[])
-        DEBUG.update(pole=pole)
-        return [
-            Panel(
-                tuple(TextLine(e.text, e.score) if isinstance(e, Phrase) else Symbol(e.kind, e.score) for e in order_elements([*g.phrases, *g.symbols])),
-                view.map_to_box(g.rectangle),
-            )
-            for g in order_elements(pole)
+    def _find_pictogram_phrases(self, photo: MatLike) -> list[Phrase]:
+        """Locate a pole that has no words, by a phrase across the middle of each slashed P."""
+        scale = SCAN_LENGTHS[0] / max(photo.shape)
+        bounds = get_image_bounds(photo)
+        image = warp_quadrilateral(
+            photo, bounds.corners, bounds.width * scale, bounds.height * scale
+        )
+        pictograms = [
+            enclose_points(symbol.rectangle.corners / scale)
+            for symbol in self._symbol_detector.detect_symbols(image).symbols
+            if symbol.kind is SymbolKind.NO_PARKING and symbol.score > MIN_LONE_SYMBOL_SCORE
         ]
+        return [
+            Phrase("P", 0, TextBox(item.add_margin(0, -item.height / 5)), parking_word_count=1)
+            for item in pictograms
+        ]
+
+    def _read_view(self, view: PoleView, photo_phrases: Sequence[Phrase]) -> list[PanelContent]:
+        view_phrases = [_map_phrase(phrase, view.map_from_photo) for phrase in photo_phrases]
+        useful_phrases = [
+            phrase
+            for phrase in view_phrases
+            if (phrase.parking_word_count or phrase.score > MIN_SCANNED_SCORE)
+            and get_image_bounds(view.image).measure_coverage(phrase.rectangle) > MIN_VIEW_COVERAGE
+        ]
+        detection = self._symbol_detector.detect_symbols(view.image)
+        candidates = assign_to_panels(detection, useful_phrases, view.line_width)
+        rectangles = [candidate.rectangle for candidate in candidates]
+        known_signs = [candidate for candidate in candidates if candidate.parking_word_count]
+        panels = [
+            read_panel(self._engine, view, candidate, rectangles)
+            for candidate in candidates
+            if any(are_on_same_pole(candidate, sign) for sign in known_signs)
+        ]
+        return select_pole_panels(
+            panel for panel in panels if _has_content(panel) or is_cut_off(panel, panels, view)
+        )
+
+
+def _map_phrase(phrase: Phrase, map_points: Callable[[Points], Points]) -> Phrase:
+    return replace(phrase, box=fit_text_box(map_points(phrase.box.corners)))
+
+
+def _has_content(panel: PanelContent) -> bool:
+    has_word = any(len(phrase.text) > 1 for phrase in panel.phrases)
+    return has_word or any(symbol.score > MIN_LONE_SYMBOL_SCORE for symbol in panel.symbols)
+
+
+def _build_panel(panel: PanelContent, panels: Sequence[PanelContent], view: PoleView) -> Panel:
+    contents: list[Phrase | DetectedSymbol] = [*panel.phrases, *panel.symbols]
+    elements = tuple(
+        TextLine(item.text, item.score)
+        if isinstance(item, Phrase)
+        else Symbol(item.kind, item.score)
+        for item in order_elements(contents)
+    )
+    return Panel(elements, view.map_to_box(panel.rectangle), is_cut_off(panel, panels, view))

@@ -82,6 +82,31 @@ class Rectangle:
         shared_area = max(0, self.measure_overlap_x(other)) * max(0, self.measure_overlap_y(other))
         return shared_area / other.area
 
+    def shares_row(self, other: "Rectangle") -> bool:
+        """Return whether over half of the shorter rectangle is level with the taller one."""
+        return self.measure_overlap_y(other) > min(self.height, other.height) / 2
+
+
+@dataclass(frozen=True)
+class TextBox:
+    """A parallelogram: `rectangle`, sheared vertically about its center by `slope`."""
+
+    rectangle: Rectangle
+    slope: float = 0
+
+    @property
+    def corners(self) -> Points:
+        corners = self.rectangle.corners
+        corners[:, 1] += self.slope * (corners[:, 0] - self.rectangle.center_x)
+        return corners
+
+
+def fit_text_box(corners: Points) -> TextBox:
+    """Return the box nearest to a quadrilateral whose `corners` run clockwise from the top left."""
+    top, right, bottom, left = (corners + np.roll(corners, -1, axis=0)) / 2
+    rectangle = enclose_points(np.array([(left[0], top[1]), (right[0], bottom[1])]))
+    return TextBox(rectangle, slope=float((right[1] - left[1]) / rectangle.width))
+
 
 def enclose_points(points: Points) -> Rectangle:
     return Rectangle(*points.min(axis=0).tolist(), *points.max(axis=0).tolist())

@@ -8,8 +8,7 @@ import numpy as np
 from cv2.typing import MatLike
 
 from curbsight.vision.clustering import cluster_items
-from curbsight.vision.geometry import Rectangle, enclose_rectangles
-from curbsight.vision.text_detection import TextBox
+from curbsight.vision.geometry import Rectangle, TextBox, enclose_rectangles
 
 # In heights of the taller box. The detector skips a dash, which leaves a gap this wide.
 MAX_GAP = 1.5
@@ -36,10 +35,12 @@ def _has_stacked_words(bounds: Rectangle, boxes: Sequence[TextBox]) -> bool:
     words = [
         box.rectangle
         for box in boxes
-        if box.rectangle.aspect_ratio > MAX_AFFIX_ASPECT_RATIO and bounds.measure_coverage(box.rectangle) > .6
+        if box.rectangle.aspect_ratio > MAX_AFFIX_ASPECT_RATIO
+        and bounds.measure_coverage(box.rectangle) > 0.6
     ]
     return any(
-        first.measure_overlap_x(second) > 0 and first.measure_overlap_y(second) < MIN_OVERLAP_Y * min(first.height, second.height)
+        first.measure_overlap_x(second) > 0
+        and first.measure_overlap_y(second) < MIN_OVERLAP_Y * min(first.height, second.height)
         for first, second in combinations(words, 2)
     )
 
@@ -51,7 +52,10 @@ def _is_same_line(first: TextBox, second: TextBox, image: MatLike) -> bool:
         return False
     if short.height > MIN_SAME_FONT_HEIGHT_RATIO * tall.height:
         return not _has_divider(short, tall, image)
-    return short.aspect_ratio < MAX_AFFIX_ASPECT_RATIO and short.height > MIN_AFFIX_HEIGHT_RATIO * tall.height
+    return (
+        short.aspect_ratio < MAX_AFFIX_ASPECT_RATIO
+        and short.height > MIN_AFFIX_HEIGHT_RATIO * tall.height
+    )
 
 
 def _has_divider(first: Rectangle, second: Rectangle, image: MatLike) -> bool:
@@ -61,8 +65,9 @@ def _has_divider(first: Rectangle, second: Rectangle, image: MatLike) -> bool:
     # The boxes' margins may cover the divider.
     width = max(0, right.left - left.right) + line.height / 2
     center = ((left.right + right.left) / 2, line.center_y)
-    gap = cv2.getRectSubPix(image, (round(width) + 3, round(line.height) + 1), center)
+    gap = cv2.getRectSubPix(image, (round(width) + 3, round(2.2 * line.height) + 1), center)
     contrast = cv2.absdiff(gap[:, 2:], gap[:, :-2]).max(axis=2)
     # Dilation tolerates a divider that leans by a pixel.
     contrast = cv2.dilate(contrast, np.ones((1, 3), np.uint8))
-    return bool(contrast.min(axis=0).max() > MIN_DIVIDER_CONTRAST)
+    edges = cv2.erode(contrast, np.ones((round(line.height) + 1, 1), np.uint8), borderValue=0)
+    return bool(edges.max() > MIN_DIVIDER_CONTRAST)

@@ -8,11 +8,10 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
-from curbsight.vision.geometry import Rectangle
+from curbsight.vision.content import Phrase
+from curbsight.vision.geometry import Rectangle, TextBox
 from curbsight.vision.ocr import OcrEngine
-from curbsight.vision.phrase import Phrase
 from curbsight.vision.rectification import PoleView
-from curbsight.vision.text_detection import TextBox
 
 BARE_UNIT_PATTERN = re.compile(r"HOUR|HR|MIN")
 NUMERAL_PATTERN = re.compile(r"(?P<number>[1-9]\d?)\s*(?P<rest>PARK.*|METER.*|)")
@@ -32,7 +31,9 @@ def attach_numerals(
     """Return `phrases` with a number at the start of each one that starts with a time unit."""
     result = list(phrases)
     for unit in [phrase for phrase in phrases if BARE_UNIT_PATTERN.match(phrase.text)]:
-        neighbors = [phrase for phrase in result if _precedes_unit(phrase.rectangle, unit.rectangle)]
+        neighbors = [
+            phrase for phrase in result if _precedes_unit(phrase.rectangle, unit.rectangle)
+        ]
         matches = _match_numerals(neighbors) or _match_numerals(
             [
                 phrase
@@ -50,7 +51,9 @@ def attach_numerals(
 
 
 def _match_numerals(phrases: Sequence[Phrase]) -> dict[Phrase, re.Match[str]]:
-    return {phrase: match for phrase in phrases if (match := NUMERAL_PATTERN.fullmatch(phrase.text))}
+    return {
+        phrase: match for phrase in phrases if (match := NUMERAL_PATTERN.fullmatch(phrase.text))
+    }
 
 
 def _precedes_unit(candidate: Rectangle, unit: Rectangle) -> bool:
@@ -74,7 +77,8 @@ def _list_search_boxes(panel: Rectangle, unit: Phrase, phrases: Sequence[Phrase]
         right = min(
             phrase.rectangle.left
             for phrase in phrases
-            if phrase.rectangle.left > space.center_x and space.measure_overlap_y(phrase.rectangle) > 0
+            if phrase.rectangle.left > space.center_x
+            and space.measure_overlap_y(phrase.rectangle) > 0
         )
         boxes.append(TextBox(replace(space, right=right)))
     return boxes

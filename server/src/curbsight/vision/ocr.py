@@ -3,32 +3,36 @@
 from collections.abc import Callable, Sequence
 from dataclasses import replace
 
+import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-from curbsight.vision.consensus import choose_reading, is_settled
-from curbsight.vision.geometry import Rectangle, enclose_points
-from curbsight.vision.phrase import Phrase
+from curbsight.vision.consensus import MIN_SINGLE_READING_SCORE, choose_reading, is_settled
+from curbsight.vision.content import Phrase
+from curbsight.vision.geometry import Rectangle, TextBox, enclose_points
 from curbsight.vision.rectification import PoleView
-from curbsight.vision.text_detection import TextBox, TextDetector
+from curbsight.vision.text_detection import TextDetector
 from curbsight.vision.text_recognition import TextRecognizer, crop_line
 from curbsight.vision.warping import warp_quadrilateral
 
 # Returns how many words of a line are typical of parking signs.
 ParkingWordCounter = Callable[[str], int]
 
-# Each panel is searched at this width in pixels, at which the detector finds its smallest line.
-PANEL_SEARCH_WIDTH = 290
-MIN_PANEL_SCALE = 0.65
+# Each panel is searched at this many line widths, at which the detector finds its smallest line.
+PANEL_SEARCH_WIDTH = 1.55
+# These bound the scale for a rectangle that includes background, or is only part of a sign.
+MIN_PANEL_SCALE = 0.75
 MAX_PANEL_SCALE = 2
+# Equalizes sunlit and shaded parts of a sign without amplifying sensor noise into text.
+CLAHE_CLIP_LIMIT = 3
+CLAHE_GRID_SIZE = (3, 3)
 # The (horizontal stretch, side margin in box heights) of each successive reading of a line.
 # Signs use condensed type, which the recognizer reads better when it is widened.
 CROP_VARIANTS = ((1.4, 0.15), (1.0, 0.0), (1.8, 0.1))
-# Two boxes hold the same line if each covers this much of the other.
-MIN_SAME_LINE_COVERAGE = 0.6
-MAX_SAME_LINE_OFFSET = 0.3
-MIN_REUSED_SCORE = 0.97
-MAX_LINE_COUNT = 60
+# In box heights: two boxes hold the same text if no corner differs by more.
+MAX_SAME_BOX_OFFSET = 0.3
+# Bounds the time spent on a page of text. The busiest real pole has about 50 lines.
+MAX_SCANNED_LINE_COUNT = 60
 
 
 class OcrEngine:
@@ -40,18 +44,20 @@ class OcrEngine:
     def scan_photo(self, photo: MatLike, scale: float) -> list[Phrase]:
         """Read each line of `photo` once. The boxes are in pixels of `photo`."""
         boxes = self._detector.detect_boxes(photo, scale)
-        boxes = sorted(boxes, key=lambda box: -box.rectangle.area)[:MAX_LINE_COUNT]
+        boxes = sorted(boxes, key=lambda box: -box.rectangle.area)[:MAX_SCANNED_LINE_COUNT]
         crops = [crop_line(photo, box.corners, box.rectangle.aspect_ratio) for box in boxes]
         return self._read_crops(crops, boxes)
 
     def detect_boxes(self, view: PoleView, area: Rectangle) -> list[TextBox]:
         """Return the text boxes in `area`. Both are in pixels of `view`."""
-        scale = np.clip(PANEL_SEARCH_WIDTH / area.width, MIN_PANEL_SCALE, MAX_PANEL_SCALE)
-        size = round(area.width * scale), round(area.height * scale)
-        image = warp_quadrilateral(view.photo, view.map_to_photo(area.corners), *size)
+        scale = np.clip(
+            PANEL_SEARCH_WIDTH * view.line_width / area.width, MIN_PANEL_SCALE, MAX_PANEL_SCALE
+        )
+        corners = view.map_to_photo(area.corners)
+        image = warp_quadrilateral(view.photo, corners, area.width * scale, area.height * scale)
         return [
             TextBox(enclose_points(box.rectangle.corners / scale + area.corners[0]), box.slope)
-            for box in self._detector.detect_boxes(image)
+            for box in self._detector.detect_boxes(_enhance_contrast(image))
         ]
 
     def read_boxes(
@@ -71,9 +77,22 @@ class OcrEngine:
 
     def _read_crops(self, crops: Sequence[MatLike], boxes: Sequence[TextBox]) -> list[Phrase]:
         return [
-            Phrase(line.text, line.score, box, self._count_parking_words(line.text) if len(line.text) > 1 else 0)
+            Phrase(
+                line.text,
+                line.score,
+                box,
+                self._count_parking_words(line.text) if len(line.text) > 1 else 0,
+            )
             for line, box in zip(self._recognizer.read_lines(crops), boxes, strict=True)
         ]
+
+
+def _enhance_contrast(image: MatLike) -> MatLike:
+    # Faded red, green and blue are each darkest in another channel.
+    red, green, blue = cv2.split(image)
+    darkest = cv2.min(cv2.min(red, green), blue)
+    equalized = cv2.createCLAHE(CLAHE_CLIP_LIMIT, CLAHE_GRID_SIZE).apply(darkest)
+    return cv2.cvtColor(equalized, cv2.COLOR_GRAY2RGB)
 
 
 def _crop_box(view: PoleView, box: TextBox, stretch: float, margin: float) -> MatLike:
@@ -84,4 +103,7 @@ def _crop_box(view: PoleView, box: TextBox, stretch: float, margin: float) -> Ma
 
 def _is_reusable(phrase: Phrase, box: TextBox) -> bool:
     offsets = np.abs(phrase.rectangle.corners - box.rectangle.corners)
-    return phrase.score >= MIN_REUSED_SCORE and offsets.max() < MAX_SAME_LINE_OFFSET * box.rectangle.height
+    return (
+        phrase.score >= MIN_SINGLE_READING_SCORE
+        and offsets.max() < MAX_SAME_BOX_OFFSET * box.rectangle.height
+    )

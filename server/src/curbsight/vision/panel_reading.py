@@ -1,53 +1,61 @@
-"""Reads the text of one panel and reconciles it with the panel's symbols."""
+"""Reads the text of one panel closely."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 
-from curbsight.vision.geometry import Rectangle
+from curbsight.vision.content import PanelContent
+from curbsight.vision.geometry import Rectangle, TextBox
 from curbsight.vision.line_assembly import join_fragments
+from curbsight.vision.noise import is_noise_box, remove_noise_phrases, remove_noise_symbols
 from curbsight.vision.numerals import attach_numerals
 from curbsight.vision.ocr import OcrEngine
-from curbsight.vision.panel_detection import find_owner
-from curbsight.vision.phrase import Phrase
+from curbsight.vision.panel_assignment import find_owner
 from curbsight.vision.rectification import PoleView
-from curbsight.vision.symbols.detector import DetectedSymbol
-from curbsight.vision.text_detection import TextBox
 
+# In pixels of the view. The detector misses text that touches the edge of its input.
 SEARCH_MARGIN = 14
-MIN_PHRASE_SCORE = 0.5
-MAX_SHORT_TEXT_LENGTH = 2
-MIN_SHORT_TEXT_SCORE = 0.8
-SMALL_PRINT_HEIGHT = 0.06
-MIN_TEXT_HEIGHT = 0.035
-
-
-@dataclass(frozen=True)
-class PanelContent:
-    rectangle: Rectangle
-    phrases: Sequence[Phrase]
-    symbols: Sequence[DetectedSymbol]
+# A scanned box that is less on its panel spans two panels.
+MIN_SCANNED_COVERAGE = 0.7
+# A box this much taller than a line belongs to a tall numeral, and its text may omit that line.
+MAX_SAME_LINE_HEIGHT_RATIO = 1.8
+MIN_DETECTED_COVERAGE = 0.5
 
 
 def read_panel(
-    engine: OcrEngine,
-    view: PoleView,
-    panel: PanelContent,
-    all_rectangles: Sequence[Rectangle],
+    engine: OcrEngine, view: PoleView, panel: PanelContent, rectangles: Sequence[Rectangle]
 ) -> PanelContent:
-    boxes = engine.detect_boxes(view, panel.rectangle.add_margin(SEARCH_MARGIN, SEARCH_MARGIN))
-    boxes = [box for box in boxes if find_owner(box.rectangle, all_rectangles) == panel.rectangle]
-    boxes += [phrase.box for phrase in panel.phrases if _is_missed(phrase.box, boxes) and panel.rectangle.measure_coverage(phrase.rectangle) > .7]
-    boxes = [b for b in boxes if not any(s.score > .6 and "arrow" not in s.kind and s.rectangle.measure_coverage(b.rectangle) > .6 for s in panel.symbols)]
-    width = min(panel.rectangle.width, 1.5 * view.line_width)
-    boxes = [b for b in boxes if b.rectangle.height > MIN_TEXT_HEIGHT * width]
+    """Replace the phrases that `panel` has from the scan. `rectangles` lists every panel."""
+    search_area = panel.rectangle.add_margin(SEARCH_MARGIN, SEARCH_MARGIN)
+    detected_boxes = [
+        box
+        for box in engine.detect_boxes(view, search_area)
+        if find_owner(box.rectangle, rectangles) == panel.rectangle
+    ]
+    missed_boxes = [
+        phrase.box
+        for phrase in panel.phrases
+        if panel.rectangle.measure_coverage(phrase.rectangle) > MIN_SCANNED_COVERAGE
+        and not _is_detected(phrase.rectangle, detected_boxes)
+    ]
+    # A panel's rectangle may include background, so the longest line bounds the sign's width.
+    sign_width = min(panel.rectangle.width, 1.5 * view.line_width)
+    boxes = [
+        box
+        for box in detected_boxes + missed_boxes
+        if not is_noise_box(box.rectangle, panel.symbols, sign_width)
+    ]
     phrases = engine.read_boxes(view, join_fragments(boxes, view.image), panel.phrases)
-    phrases = [p for p in phrases if p.score >= (MIN_PHRASE_SCORE if len(p.text) > 2 else .8)]
-    phrases = [p for p in phrases if p.parking_word_count or p.rectangle.height > SMALL_PRINT_HEIGHT * width]
-    phrases = [p for p in phrases if len(p.text) > 2 or not any(s.rectangle.measure_coverage(p.rectangle) > .4 and s.score > .6 for s in panel.symbols)]
-    phrases = [p for p in phrases if not any(o is not p and len(o.text) > len(p.text) and p.text in o.text and o.rectangle.measure_coverage(p.rectangle) > .6 for o in phrases)]
-    symbols = [s for s in panel.symbols if s.score > .9 or not any(p.score > .9 and p.rectangle.measure_coverage(s.rectangle) > (.85 if s.score > .5 else .4) for p in phrases)]
-    return PanelContent(panel.rectangle, attach_numerals(engine, view, panel.rectangle, phrases), symbols)
+    phrases = remove_noise_phrases(phrases, panel.symbols, sign_width)
+    return PanelContent(
+        panel.rectangle,
+        attach_numerals(engine, view, panel.rectangle, phrases),
+        remove_noise_symbols(panel.symbols, phrases),
+    )
 
 
-def _is_missed(box: TextBox, detected: Sequence[TextBox]) -> bool:
-    return sum(b.rectangle.measure_coverage(box.rectangle) for b in detected if b.rectangle.height < 1.8 * box.rectangle.height) < .5
+def _is_detected(line: Rectangle, boxes: Sequence[TextBox]) -> bool:
+    coverage = sum(
+        box.rectangle.measure_coverage(line)
+        for box in boxes
+        if box.rectangle.height < MAX_SAME_LINE_HEIGHT_RATIO * line.height
+    )
+    return coverage >= MIN_DETECTED_COVERAGE

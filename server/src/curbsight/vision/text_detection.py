@@ -1,14 +1,12 @@
 """Finds text boxes with the PP-OCR detector, a differentiable binarization (DB) network."""
 
-from dataclasses import dataclass
-
 import cv2
 import numpy as np
 import onnx
 from cv2.typing import MatLike
 from onnx import numpy_helper
 
-from curbsight.vision.geometry import Points, Rectangle
+from curbsight.vision.geometry import Points, Rectangle, TextBox
 from curbsight.vision.runtime import create_session, load_ocr_model
 
 MODEL_FILE_NAME = "PP-OCRv6_det_small.onnx"
@@ -23,20 +21,6 @@ MIN_CORE_AREA = 6
 MIN_SLOPED_ASPECT_RATIO = 2
 # Smaller weights cannot change an output, but yield subnormal floats, on which x86 is slow.
 NEGLIGIBLE_WEIGHT = 1e-15
-
-
-@dataclass(frozen=True)
-class TextBox:
-    """A parallelogram: `rectangle`, sheared vertically about its center by `slope`."""
-
-    rectangle: Rectangle
-    slope: float = 0
-
-    @property
-    def corners(self) -> Points:
-        corners = self.rectangle.corners
-        corners[:, 1] += self.slope * (corners[:, 0] - self.rectangle.center_x)
-        return corners
 
 
 class TextDetector:

@@ -1,0 +1,52 @@
+"""Chooses the subject pole among everything that has text in a photo."""
+
+from collections.abc import Iterable
+
+from curbsight.vision.clustering import cluster_items
+from curbsight.vision.content import PanelContent, Phrase
+
+# The largest gaps between two lines of one pole, in widths of the longer line.
+MAX_PHRASE_GAP_X = 0.8
+MAX_PHRASE_GAP_Y = 4
+# A plate may span two half-width panels; a much wider one is a shop front or a billboard.
+MAX_PANEL_WIDTH_RATIO = 2.6
+# In widths of the narrower panel.
+MIN_STACKED_OVERLAP = 0.3
+MAX_SIDE_BY_SIDE_GAP = 0.25
+
+
+def select_pole_phrases(phrases: Iterable[Phrase]) -> list[Phrase]:
+    """Return the cluster of `phrases` with the most and the largest parking text."""
+    parking_phrases = [phrase for phrase in phrases if phrase.parking_word_count]
+    return max(
+        cluster_items(parking_phrases, _are_phrases_near),
+        key=lambda cluster: sum(
+            phrase.parking_word_count * phrase.rectangle.height for phrase in cluster
+        ),
+        default=[],
+    )
+
+
+def select_pole_panels(panels: Iterable[PanelContent]) -> list[PanelContent]:
+    """Return the cluster of `panels` with the most parking text."""
+    return max(
+        cluster_items(panels, are_on_same_pole),
+        key=lambda cluster: sum(panel.parking_word_count for panel in cluster),
+        default=[],
+    )
+
+
+def are_on_same_pole(first: PanelContent, second: PanelContent) -> bool:
+    narrow, wide = sorted((first.rectangle, second.rectangle), key=lambda item: item.width)
+    overlap = narrow.measure_overlap_x(wide) / narrow.width
+    is_stacked = overlap > MIN_STACKED_OVERLAP
+    is_side_by_side = overlap > -MAX_SIDE_BY_SIDE_GAP and narrow.shares_row(wide)
+    return wide.width < MAX_PANEL_WIDTH_RATIO * narrow.width and (is_stacked or is_side_by_side)
+
+
+def _are_phrases_near(first: Phrase, second: Phrase) -> bool:
+    width = max(first.rectangle.width, second.rectangle.width)
+    return (
+        -first.rectangle.measure_overlap_x(second.rectangle) < MAX_PHRASE_GAP_X * width
+        and -first.rectangle.measure_overlap_y(second.rectangle) < MAX_PHRASE_GAP_Y * width
+    )

@@ -1,0 +1,119 @@
+from io import BytesIO
+
+import numpy as np
+import pytest
+from PIL import ExifTags, Image
+
+from curbsight.vision.photo import InvalidPhotoError, PhotoTooLargeError, decode_photo
+
+# The transposition that a camera stores with each EXIF orientation.
+STORED_TRANSPOSITIONS = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_90,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_270,
+}
+
+
+@pytest.fixture
+def original():
+    """A gray image that differs from each of its rotations and reflections."""
+    image = Image.new("RGB", (96, 64), (200, 200, 200))
+    image.paste((40, 40, 40), (0, 0, 48, 32))
+    return image
+
+
+def encode_image(image, image_format, **options):
+    file = BytesIO()
+    image.save(file, image_format, **options)
+    file.seek(0)
+    return file
+
+
+def assert_similar(photo, original):
+    np.testing.assert_allclose(np.asarray(photo, float), np.asarray(original, float), atol=12)
+
+
+@pytest.mark.parametrize(
+    ("image_format", "mode"),
+    [
+        ("JPEG", "RGB"),
+        ("JPEG", "L"),
+        ("JPEG", "CMYK"),
+        ("PNG", "RGBA"),
+        ("PNG", "LA"),
+        ("WEBP", "RGB"),
+    ],
+)
+def test_each_color_mode_decodes_to_rgb(original, image_format, mode):
+    assert_similar(decode_photo(encode_image(original.convert(mode), image_format)), original)
+
+
+def test_progressive_jpeg_is_decoded(original):
+    assert_similar(decode_photo(encode_image(original, "JPEG", progressive=True)), original)
+
+
+def test_16_bit_samples_are_scaled(original):
+    image = Image.fromarray(np.asarray(original.convert("L"), np.uint16) * 257)
+
+    assert_similar(decode_photo(encode_image(image, "PNG")), original)
+
+
+def test_transparent_pixels_become_white():
+    photo = decode_photo(encode_image(Image.new("RGBA", (8, 8)), "PNG"))
+
+    assert photo.getpixel((0, 0)) == (255, 255, 255)
+
+
+@pytest.mark.parametrize("orientation", STORED_TRANSPOSITIONS)
+def test_exif_orientation_is_applied(original, orientation):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = orientation
+    stored = original.transpose(STORED_TRANSPOSITIONS[orientation])
+
+    assert_similar(decode_photo(encode_image(stored, "JPEG", exif=exif)), original)
+
+
+def test_metadata_is_removed(original):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Make] = "Camera maker"
+
+    photo = decode_photo(encode_image(original, "JPEG", exif=exif, comment="Private"))
+
+    assert (photo.info, dict(photo.getexif())) == ({}, {})
+
+
+def test_large_photo_is_reduced_to_2000_pixels():
+    file = encode_image(Image.new("RGB", (4032, 3024)), "JPEG")
+
+    assert decode_photo(file).size == (2000, 1500)
+
+
+@pytest.mark.parametrize("side_length", [7100, 14000])
+def test_photo_over_50_megapixels_is_refused_from_its_header(side_length):
+    header = encode_image(Image.new("1", (side_length, side_length)), "PNG").read(100)
+
+    with pytest.raises(PhotoTooLargeError):
+        decode_photo(BytesIO(header))
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_truncated_file_is_refused(image_format):
+    content = encode_image(Image.radial_gradient("L"), image_format).read()
+
+    with pytest.raises(InvalidPhotoError):
+        decode_photo(BytesIO(content[: len(content) // 2]))
+
+
+@pytest.mark.parametrize("content", [b"", b"plain text"])
+def test_file_that_is_no_image_is_refused(content):
+    with pytest.raises(InvalidPhotoError):
+        decode_photo(BytesIO(content))
+
+
+def test_unsupported_format_is_refused(original):
+    with pytest.raises(InvalidPhotoError):
+        decode_photo(encode_image(original, "GIF"))
