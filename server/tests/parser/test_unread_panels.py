@@ -1,6 +1,6 @@
 import pytest
 
-from curbsight.parser.pole import MAX_CHARACTER_COUNT, parse_panels
+from curbsight.parser.pole import MAX_CHARACTER_COUNT, MAX_PANEL_COUNT, parse_panels
 from curbsight.signs.panel import Box
 from curbsight.signs.reading import FAILURE_THRESHOLD, WARNING_THRESHOLD, UnreadPanel
 from tests.parser.helpers import build_panel, parse_pole

@@ -1,6 +1,6 @@
 from collections import Counter
 
-from curbsight.parser.tokenizer import tokenize_panel
+from curbsight.parser.tokenizer.panel import tokenize_panel
 from curbsight.parser.vocabulary import PHRASES_BY_KIND
 from tests.parser.helpers import build_panel
 

@@ -2,12 +2,12 @@
 
 from collections.abc import Sequence
 
-from curbsight.parser.confidence import estimate_confidence
-from curbsight.parser.payment import apply_payment_instructions
-from curbsight.parser.permits import share_permit_exemptions
-from curbsight.parser.plates import assemble_signs
-from curbsight.parser.rules import build_rules
-from curbsight.parser.triage import is_parking_sign, is_unread_sign
+from curbsight.parser.confidence.score import estimate_confidence
+from curbsight.parser.confidence.triage import is_parking_sign, is_unread_sign
+from curbsight.parser.semantics.payment import apply_payment_instructions
+from curbsight.parser.semantics.permits import share_permit_exemptions
+from curbsight.parser.semantics.plates import assemble_signs
+from curbsight.parser.semantics.rules import build_rules
 from curbsight.signs.panel import Panel, TextLine
 from curbsight.signs.reading import Reading, UnreadPanel
 
@@ -24,13 +24,15 @@ def parse_panels(panels: Sequence[Panel]) -> Reading:
         return _FAILED_READING
     signs = share_permit_exemptions(apply_payment_instructions(assemble_signs(panels)))
     parking_signs = [sign for sign in signs if is_parking_sign(sign)]
-    rules = tuple(rule for sign in parking_signs for rule in build_rules(sign, parking_signs))
+    rules = tuple(build_rules(parking_signs))
     if len(rules) > _MAX_RULE_COUNT:
         return _FAILED_READING
     unread_panels = tuple(
         UnreadPanel(sign.raw_text, sign.panel.box) for sign in signs if is_unread_sign(sign)
     )
-    confidence = estimate_confidence(parking_signs, bool(unread_panels)) if rules else 0
+    if not rules:
+        return Reading(rules, 0, unread_panels)
+    confidence = estimate_confidence(parking_signs, has_unread_panel=bool(unread_panels))
     return Reading(rules, confidence, unread_panels)
 
 

@@ -1,15 +1,17 @@
 """Tells parking text from other text in a photo, one line at a time."""
 
-from curbsight.parser.tokenizer import tokenize_panel
+from curbsight.parser.tokenizer.panel import tokenize_panel
 from curbsight.parser.vocabulary import TokenKind
 from curbsight.signs.panel import Panel, TextLine
 
 # These are as common on shop fronts and other road signs as on parking signs.
 _GENERAL_KINDS = {
     TokenKind.AND,
+    TokenKind.COLOR,
     TokenKind.DASH,
     TokenKind.FILLER,
     TokenKind.FREE,
+    TokenKind.LIMIT,
     TokenKind.MEASURE,
     TokenKind.NUMBER,
     TokenKind.OR,

@@ -16,7 +16,6 @@ _NAMED_DAYS = {
     TokenKind.WORKWEEK: Days(_WORKWEEK),
     TokenKind.WEEKEND: Days(frozenset(ALL_DAYS) - _WORKWEEK),
     TokenKind.SCHOOL_DAYS: Days(_WORKWEEK, is_school_days=True),
-    TokenKind.HOLIDAY: Days(frozenset(), has_holidays=True),
 }
 
 
@@ -83,13 +82,21 @@ def _parse_next_item(cursor: Cursor) -> Days | None:
 
 
 def _parse_item(cursor: Cursor) -> Days | None:
-    """item = named_days | weekday_chain | unlinked_range | weekday"""
+    """item = named_days | holidays | weekday_chain | unlinked_range | weekday"""
     if token := cursor.accept_kind(*_NAMED_DAYS):
         return _NAMED_DAYS[token.kind]
+    if holidays := cursor.try_parse(_parse_holidays):
+        return holidays
     if chain := cursor.try_parse(_parse_weekday_chain) or cursor.try_parse(_parse_unlinked_range):
         return chain
     weekday = parse_weekday(cursor)
     return None if weekday is None else Days(frozenset({weekday}))
+
+
+def _parse_holidays(cursor: Cursor) -> Days | None:
+    """holidays = [any adjective, such as PUBLIC or FEDERAL] HOLIDAY"""
+    cursor.accept_kind(TokenKind.FILLER, TokenKind.UNKNOWN)
+    return Days(frozenset(), has_holidays=True) if cursor.accept_kind(TokenKind.HOLIDAY) else None
 
 
 def _parse_weekday_chain(cursor: Cursor) -> Days | None:

@@ -8,9 +8,17 @@ from curbsight.parser.grammar.days import parse_days
 from curbsight.parser.grammar.limits import parse_time_limit
 from curbsight.parser.grammar.times import parse_time_range
 from curbsight.parser.tokens import Token
+from curbsight.parser.vocabulary import TokenKind
 
 # Bounds the lookahead from each token. The longest real descriptions have about 12 words.
 MAX_FREE_TEXT_LENGTH = 16
+_DETAIL_KINDS = (
+    TokenKind.NUMBER,
+    TokenKind.UNKNOWN,
+    TokenKind.FILLER,
+    TokenKind.DASH,
+    TokenKind.AND,
+)
 
 
 def is_at_quantity(cursor: Cursor) -> bool:
@@ -25,3 +33,10 @@ def accept_free_text(cursor: Cursor, predicate: Callable[[Token], bool]) -> tupl
         if is_at_quantity(cursor) or not cursor.accept_token(predicate):
             break
     return cursor.get_tokens_since(start_index)
+
+
+def accept_details(cursor: Cursor) -> None:
+    """Consume the names and numbers that finish the current line."""
+    accept_free_text(
+        cursor, lambda token: token.kind in _DETAIL_KINDS and not cursor.is_at_line_start
+    )

@@ -72,14 +72,15 @@ def _parse_limit_with_unit(cursor: Cursor) -> TimeLimit | None:
 
 
 def _parse_limit_without_unit(cursor: Cursor) -> TimeLimit | None:
-    """limit_without_unit = amount [UNKNOWN], at the start of a line and before PARKING or METER
+    """limit_without_unit = amount [UNKNOWN], first on a line, before PARKING, LIMIT or PAYMENT
 
     The small unit beside a tall digit is often missed or garbled.
     """
     amount = _parse_amount(cursor) if cursor.is_at_line_start else None
     cursor.accept_kind(TokenKind.UNKNOWN)
-    if amount is None or not cursor.has_kind(TokenKind.PARKING, TokenKind.PAYMENT):
+    if amount is None or not cursor.has_kind(TokenKind.PARKING, TokenKind.LIMIT, TokenKind.PAYMENT):
         return None
+    cursor.accept_run(TokenKind.PARKING, TokenKind.LIMIT)
     unit_minutes = MINUTES_PER_HOUR if amount <= _MAX_IMPLIED_HOURS else 1
     return TimeLimit(int(amount * unit_minutes))
 

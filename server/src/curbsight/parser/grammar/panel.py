@@ -7,6 +7,7 @@ from curbsight.parser.grammar.conditions import parse_condition
 from curbsight.parser.grammar.cursor import Cursor
 from curbsight.parser.grammar.dates import parse_date_range, parse_days_of_month
 from curbsight.parser.grammar.days import parse_days, parse_free_days, parse_included_days
+from curbsight.parser.grammar.free_text import accept_details
 from curbsight.parser.grammar.limits import parse_time_limit
 from curbsight.parser.grammar.remarks import parse_remark
 from curbsight.parser.grammar.spans import parse_alternate_date_span, parse_weekly_span
@@ -18,10 +19,7 @@ from curbsight.parser.vocabulary import TokenKind
 from curbsight.signs.rule import Side
 
 _KEYWORD_CLAUSES: dict[TokenKind, Clause] = {
-    TokenKind.NO_PARKING: Heading.NO_PARKING,
-    TokenKind.NO_STOPPING: Heading.NO_STOPPING,
     TokenKind.STREET_CLEANING: Heading.STREET_CLEANING,
-    TokenKind.PAYMENT_INSTRUCTION: Heading.PAYMENT_INSTRUCTION,
     TokenKind.PARKING_PERMITTED: Heading.PARKING_PERMITTED,
     TokenKind.TOW_AWAY: Marker.TOW_AWAY,
     TokenKind.PARKING: Marker.PARKING,
@@ -37,13 +35,24 @@ def _parse_keyword(cursor: Cursor) -> Clause | None:
     return _KEYWORD_CLAUSES[token.kind] if token else None
 
 
+def _parse_ban(cursor: Cursor) -> Heading | None:
+    """ban = ["NO"] (NO_PARKING | NO_STOPPING); a pictogram may stand between NO and its word"""
+    cursor.accept_text("NO")
+    if cursor.accept_kind(TokenKind.NO_PARKING):
+        return Heading.NO_PARKING
+    return Heading.NO_STOPPING if cursor.accept_kind(TokenKind.NO_STOPPING) else None
+
+
 def _parse_arrow(cursor: Cursor) -> Arrow | None:
     token = cursor.accept_kind(TokenKind.ARROW)
     return Arrow(Side(token.text)) if token else None
 
 
 def _parse_payment(cursor: Cursor) -> Heading | None:
-    """payment = PAYMENT {PARKING} [ONLY]"""
+    """payment = PAYMENT_INSTRUCTION details | PAYMENT {PARKING} [ONLY]"""
+    if cursor.accept_kind(TokenKind.PAYMENT_INSTRUCTION):
+        accept_details(cursor)
+        return Heading.PAYMENT_INSTRUCTION
     if not cursor.accept_kind(TokenKind.PAYMENT):
         return None
     cursor.accept_run(TokenKind.PARKING)
@@ -64,6 +73,7 @@ def _parse_parking_position(cursor: Cursor) -> Marker | None:
 # The first match wins, so a production stands before any that matches a prefix of it.
 _PRODUCTIONS: tuple[Callable[[Cursor], Clause | Sequence[Clause] | None], ...] = (
     _parse_arrow,
+    _parse_ban,
     parse_weekly_span,
     parse_alternate_date_span,
     parse_time_range,

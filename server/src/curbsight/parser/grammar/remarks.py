@@ -2,20 +2,10 @@
 
 from curbsight.parser.clauses import Remark
 from curbsight.parser.grammar.cursor import Cursor
-from curbsight.parser.grammar.free_text import (
-    accept_free_text,
-)
+from curbsight.parser.grammar.free_text import accept_details
 from curbsight.parser.grammar.limits import parse_time_limit
 from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import TokenKind
-
-_NOTICE_KINDS = (
-    TokenKind.NUMBER,
-    TokenKind.UNKNOWN,
-    TokenKind.FILLER,
-    TokenKind.DASH,
-    TokenKind.AND,
-)
 
 
 def parse_remark(cursor: Cursor) -> Remark | None:
@@ -24,14 +14,14 @@ def parse_remark(cursor: Cursor) -> Remark | None:
     is_match = (
         cursor.try_parse(_parse_notice)
         or cursor.try_parse(_parse_other_duration)
-        or cursor.try_parse(parse_measurement)
+        or cursor.try_parse(_parse_measurement)
         or cursor.try_parse(_parse_price)
         or cursor.accept_kind(TokenKind.FILLER)
     )
     return Remark(cursor.get_tokens_since(start_index)) if is_match else None
 
 
-def parse_measurement(cursor: Cursor) -> Token | None:
+def _parse_measurement(cursor: Cursor) -> Token | None:
     """measurement = NUMBER [DASH] MEASURE"""
     number = cursor.accept_kind(TokenKind.NUMBER)
     cursor.accept_kind(TokenKind.DASH)
@@ -39,13 +29,9 @@ def parse_measurement(cursor: Cursor) -> Token | None:
 
 
 def _parse_notice(cursor: Cursor) -> Token | None:
-    """notice = REMARK {number or word on the same line}"""
-    remark = cursor.accept_kind(TokenKind.REMARK)
-    if remark:
-        accept_free_text(
-            cursor,
-            lambda token: token.kind in _NOTICE_KINDS and token.line_index == remark.line_index,
-        )
+    """notice = REMARK details"""
+    if remark := cursor.accept_kind(TokenKind.REMARK):
+        accept_details(cursor)
     return remark
 
 

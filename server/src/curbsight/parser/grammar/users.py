@@ -98,7 +98,7 @@ def _parse_group(cursor: Cursor) -> _UserGroup:
     start_index = cursor.index
     zones: list[Zone] = []
     while cursor.index - start_index < MAX_FREE_TEXT_LENGTH and not is_at_quantity(cursor):
-        if named_zones := cursor.try_parse(parse_zones):
+        if (named_zones := cursor.try_parse(parse_zones)) is not None:
             zones += named_zones
         elif not cursor.accept_kind(*_WORD_KINDS, *_CONNECTIVE_KINDS):
             break

@@ -10,13 +10,22 @@ from curbsight.parser.vocabulary import TokenKind
 
 # A longer unknown word is more likely other text than a zone's name.
 _MAX_NAME_LETTERS = 2
+_COMPASS_POINTS = ("NORTH", "SOUTH", "EAST", "WEST")
+_NEIGHBORHOOD_KINDS = {
+    TokenKind.UNKNOWN,
+    TokenKind.FILLER,
+    TokenKind.AND,
+    TokenKind.SPACE,
+    TokenKind.ZONE,
+}
 
 
 def parse_zones(cursor: Cursor) -> list[Zone] | None:
     """zones = (ZONE | PERMIT) ["NO" | "#"] names | names, if PERMIT follows"""
     if cursor.accept_kind(TokenKind.ZONE, TokenKind.PERMIT):
         cursor.accept_text("NO", "#")
-        return _parse_names(cursor)
+        # The name of "DISTRICT NO. PERMITS" is a sticker, and often illegible.
+        return cursor.try_parse(_parse_names) or ([] if cursor.has_kind(TokenKind.PERMIT) else None)
     zones = _parse_names(cursor)
     return zones if cursor.has_kind(TokenKind.PERMIT) else None
 
@@ -25,13 +34,13 @@ def parse_neighborhood(cursor: Cursor) -> Zone | None:
     """A permit sign that numbers no zone names its neighborhood on the first line."""
     if not all(token.kind is TokenKind.TOW_AWAY for token in cursor.get_tokens_since(0)):
         return None
-    kinds = {token.kind for token in cursor.tokens}
-    if TokenKind.PERMIT not in kinds or TokenKind.ZONE in kinds:
-        return None
     line = cursor.accept_line()
-    if {token.kind for token in line} - {TokenKind.FILLER} != {TokenKind.UNKNOWN}:
+    later_kinds = {token.kind for token in cursor.tokens[cursor.index :]}
+    if TokenKind.PERMIT not in later_kinds or TokenKind.ZONE in later_kinds:
         return None
-    return Zone(format_tokens(line).title())
+    kinds = {token.kind for token in line}
+    is_name = TokenKind.UNKNOWN in kinds or line[0].text in _COMPASS_POINTS
+    return Zone(format_tokens(line).title()) if is_name and kinds <= _NEIGHBORHOOD_KINDS else None
 
 
 def _parse_names(cursor: Cursor) -> list[Zone] | None:

@@ -11,11 +11,12 @@ from curbsight.parser.clauses import (
     Heading,
     HeadingClause,
     Marker,
-    PermitExemption,
     ScheduleClause,
     TimeLimit,
+    TimeRange,
 )
-from curbsight.parser.regulation import BANS, RESERVATIONS, Regulation
+from curbsight.parser.semantics.regulation import BANS, PLAIN_BANS, Regulation
+from curbsight.signs.rule import RuleKind
 
 
 def split_regulations(clauses: Sequence[Clause]) -> tuple[Regulation, ...]:
@@ -38,59 +39,75 @@ def _is_exception_to(clause: Clause, ban: Regulation) -> bool:
 
 
 def _starts_regulation(clause: Clause, current: Regulation, rest: Sequence[Clause]) -> bool:
-    if current.has_clause(Marker.OTHER_SIGN):
-        return isinstance(clause, HeadingClause) and clause is not Heading.RESERVED_FOR_UNKNOWN
     if current.kind is None:
-        # The rest of a sign whose heading is in another panel, or was missed.
-        is_remainder = current.has_clause(PermitExemption(), Marker.PARKING)
-        return (
-            clause in BANS and is_remainder and current.has_type(PermitExemption | ScheduleClause)
-        )
+        return _ends_foreign_text(clause, current)
     match clause:
         case Marker.OTHER_SIGN:
             return True
         case Marker.OTHER_TIMES:
             return bool(current.schedule)
         case Condition():
-            return bool(
-                _list_timing_types(current.clauses) & _list_next_timing_types(rest) - {Condition}
-            )
+            return current.has_type(TimeRange) and TimeRange in _list_next_timing_types(rest)
         case Heading() | TimeLimit():
-            if _contradicts_regulation(clause, current) or _is_between_arrows(current, rest):
-                return True
-            return _has_own_schedule(current, rest) and not _is_footer(clause, rest)
+            return (
+                _contradicts_regulation(clause, current)
+                or _follows_final_arrow(clause, current, rest)
+                or (_has_own_schedule(current, rest) and not _is_footer(clause, rest))
+            )
     return isinstance(clause, ScheduleClause) and _starts_leading_schedule(clause, current, rest)
+
+
+def _ends_foreign_text(clause: Clause, current: Regulation) -> bool:
+    """Detect a heading after a traffic sign, or after a sign whose own heading was missed."""
+    if current.has_clause(Marker.OTHER_SIGN):
+        return _is_heading(clause) and clause is not Heading.RESERVED_FOR_UNKNOWN
+    has_parking_hours = current.has_clause(Marker.PARKING) and bool(current.schedule)
+    return clause in PLAIN_BANS and (has_parking_hours or current.exempts_permits)
 
 
 def _starts_leading_schedule(
     clause: ScheduleClause, current: Regulation, rest: Sequence[Clause]
 ) -> bool:
     """Detect the second schedule on a sign that prints each one above its heading."""
-    parts = [part for part in current.clauses if isinstance(part, HeadingClause | ScheduleClause)]
     return (
-        bool(parts)
-        and type(parts[0]) is type(clause)
-        and isinstance(parts[-1], HeadingClause)
-        and any(isinstance(later, HeadingClause) for later in rest)
+        bool(current.headings)
+        and type(current.outline[0]) is type(clause)
+        and _is_heading(current.outline[-1])
+        and any(map(_is_heading, rest))
     )
 
 
 def _contradicts_regulation(heading: HeadingClause, current: Regulation) -> bool:
-    if heading in BANS:
-        return bool(current.headings) and not current.is_prohibition
-    if heading in RESERVATIONS:
+    """Return whether no sign would print `heading` as a part of `current`."""
+    if current.headings and isinstance(current.outline[-1], Condition):
+        return True
+    match heading:
+        case Heading.NO_PARKING | Heading.NO_STOPPING:
+            return current.kind in (RuleKind.TIME_LIMIT, RuleKind.METER, RuleKind.PERMIT)
+        case Heading.STREET_CLEANING:
+            return not set(current.headings) <= set(BANS)
+        case Heading.PERMIT_ONLY:
+            return current.kind in (RuleKind.STREET_CLEANING, RuleKind.NO_STOPPING)
+        case Heading.LOADING | Heading.RESERVED | Heading.RESERVED_FOR_UNKNOWN:
+            return current.kind is RuleKind.STREET_CLEANING
+        case TimeLimit(minutes, is_qualifier=is_qualifier):
+            is_for_visitors = current.has_clause(Heading.PERMIT_ONLY) and not is_qualifier
+            is_other_limit = any(
+                limit.minutes != minutes for limit in current.get_clauses(TimeLimit)
+            )
+            return is_for_visitors or is_other_limit or current.is_total_ban
+    return current.is_total_ban
+
+
+def _follows_final_arrow(
+    heading: HeadingClause, current: Regulation, rest: Sequence[Clause]
+) -> bool:
+    """Detect the second sign in a panel, where the first one ends with an arrow."""
+    if not current.has_type(Arrow):
         return False
-    is_other_limit = isinstance(heading, TimeLimit) and any(
-        limit.minutes != heading.minutes for limit in current.get_clauses(TimeLimit)
-    )
-    return is_other_limit or current.is_total_ban
-
-
-def _is_between_arrows(current: Regulation, rest: Sequence[Clause]) -> bool:
-    """Detect two signs in one panel, each of which ends with its own arrow."""
-    return isinstance(current.clauses[-1], Arrow) and any(
-        isinstance(clause, Arrow) for clause in rest[1:]
-    )
+    # An arrow directly after the heading is the other half of "← CLEARWAY →".
+    has_own_arrow = any(isinstance(clause, Arrow) for clause in rest[1:])
+    return has_own_arrow or (heading in PLAIN_BANS and any(map(_is_timing, rest)))
 
 
 def _has_own_schedule(current: Regulation, rest: Sequence[Clause]) -> bool:
@@ -120,7 +137,7 @@ def _is_footer(heading: HeadingClause, rest: Sequence[Clause]) -> bool:
     """Return whether `heading` ends the current regulation, and a later one starts the next."""
     upcoming = Regulation(tuple(takewhile(lambda clause: not _is_timing(clause), rest)))
     if isinstance(heading, TimeLimit):
-        needs_no_limit = upcoming.has_clause(*BANS) or bool(upcoming.get_clauses(TimeLimit))
+        needs_no_limit = upcoming.has_clause(*BANS) or upcoming.has_type(TimeLimit)
         return heading.is_qualifier and needs_no_limit
     is_footer_wording = heading in (Heading.STREET_CLEANING, Heading.PAYMENT_INSTRUCTION)
     return is_footer_wording and bool(upcoming.headings)

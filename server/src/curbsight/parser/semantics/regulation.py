@@ -15,19 +15,24 @@ from curbsight.parser.clauses import (
     PermitExemption,
     ScheduleClause,
     TimeLimit,
+    Unexplained,
 )
+from curbsight.parser.vocabulary import TokenKind
 from curbsight.signs.rule import RuleKind, Side
 
 ClauseType = TypeVar("ClauseType")
 
-BANS = (Heading.NO_PARKING, Heading.NO_STOPPING, Heading.STREET_CLEANING)
-RESERVATIONS = (
+PLAIN_BANS = (Heading.NO_PARKING, Heading.NO_STOPPING)
+BANS = (*PLAIN_BANS, Heading.STREET_CLEANING)
+_RESERVATIONS = (
     Heading.LOADING,
     Heading.RESERVED,
     Heading.RESERVED_FOR_UNKNOWN,
     Heading.PERMIT_ONLY,
 )
-PAYMENTS = (Heading.PAYMENT, Heading.PAYMENT_INSTRUCTION)
+_PAYMENTS = (Heading.PAYMENT, Heading.PAYMENT_INSTRUCTION)
+# Shorter unknown words are agency initials, part numbers and bolts read as letters.
+_MIN_UNKNOWN_WORD_LENGTH = 4
 
 
 @dataclass(frozen=True)
@@ -57,6 +62,12 @@ class Regulation:
         return [clause for clause in self.clauses if isinstance(clause, ScheduleClause)]
 
     @property
+    def outline(self) -> list[Clause]:
+        """The headings, schedule and conditions, in reading order."""
+        outline_types = HeadingClause | ScheduleClause | Condition
+        return [clause for clause in self.clauses if isinstance(clause, outline_types)]
+
+    @property
     def side(self) -> Side:
         """Opposite arrows mean both sides, and so does no arrow."""
         sides = {arrow.side for arrow in self.get_clauses(Arrow)}
@@ -67,8 +78,23 @@ class Regulation:
         return self.has_clause(Marker.OTHER_TIMES)
 
     @property
+    def exempts_permits(self) -> bool:
+        return self.has_clause(PermitExemption(is_explicit=True))
+
+    @property
+    def unknown_words(self) -> list[str]:
+        """The words that no clause explains, and that could say who may park."""
+        tokens = [clause.token for clause in self.get_clauses(Unexplained)]
+        return [
+            token.spelling
+            for token in tokens
+            if token.kind in (TokenKind.USER_CLASS, TokenKind.GOODS_VEHICLE)
+            or (token.kind is TokenKind.UNKNOWN and len(token.text) >= _MIN_UNKNOWN_WORD_LENGTH)
+        ]
+
+    @property
     def prohibitions(self) -> set[Heading]:
-        return {*BANS, *RESERVATIONS}.intersection(self.headings)
+        return {*BANS, *_RESERVATIONS}.intersection(self.headings)
 
     @property
     def is_prohibition(self) -> bool:
@@ -77,7 +103,7 @@ class Regulation:
     @property
     def is_total_ban(self) -> bool:
         """Whether it lets nobody park, so that a limit or a fee cannot be part of it."""
-        has_users = self.has_clause(*RESERVATIONS) or self.get_clauses(Exemption)
+        has_users = self.has_clause(*_RESERVATIONS) or self.get_clauses(Exemption)
         return self.has_clause(*BANS) and not has_users
 
     @property
@@ -94,7 +120,7 @@ class Regulation:
         if self.is_prohibition:
             return self._classify_prohibition()
         limits = self.get_clauses(TimeLimit)
-        if self.has_clause(*PAYMENTS) or any(limit.is_metered for limit in limits):
+        if self.has_clause(*_PAYMENTS) or any(limit.is_metered for limit in limits):
             return RuleKind.METER
         permits = self.get_clauses(PermitExemption)
         if limits:

@@ -8,7 +8,7 @@ from dataclasses import replace
 from functools import lru_cache
 from itertools import pairwise, product
 
-from curbsight.parser.spelling import find_similar_word
+from curbsight.parser.tokenizer.spelling import find_similar_word
 from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import CANONICAL_WORDS, KINDS_BY_PHRASE, PHRASES_BY_KIND, TokenKind
 
@@ -27,7 +27,7 @@ _LINKS = {"-", "&", ",", "THRU", "TO"}
 # Words that follow one another, apart from any link between them.
 _WORD_PAIRS = {
     *(pair for phrase in KINDS_BY_PHRASE for pair in pairwise(phrase)),
-    *product([_ANY_NUMBER], ["AM", "PM", "NOON", "HOUR", "MINUTE", "HMP"]),
+    *product([_ANY_NUMBER], ["AM", "PM", "NOON", "HOUR", "MINUTE"]),
     *product(["AM", "PM", "EXCEPT", *_WEEKDAYS], _WEEKDAYS),
     *product([*_WEEKDAYS, *_MONTHS], ["THRU"]),
     *product(_MONTHS, _MONTHS),

@@ -28,7 +28,7 @@ _REPAIRS: tuple[tuple[str, str | Callable[[re.Match[str]], str]], ...] = (
     # "7 P M" is 7PM, but "7P M-F" is not.
     (r"(?<=[0-9]) ?([AP]) M\b(?! ?- ?[A-Z])", r"\1M"),
     # A small TO joins the next hour as 0 or 10: "8AM 102PM".
-    (r"(?<=[AP]M) ?[I1]?[O0](?=1?[0-9] ?[AP]M)", " TO "),
+    (r"(?<=[AP]M) ?[I1T]?[O0](?=1?[0-9](:[0-9]{2})? ?([AP]M|NOON|MID))", " TO "),
     # Before a unit, any lookalike is a digit: BAM is 8AM, and HAM is 11AM.
     (f"{_QUANTITY}(?={_UNIT})", _restore_digits),
 )

@@ -4,9 +4,9 @@ from collections.abc import Sequence
 from itertools import product
 
 from curbsight.parser.clauses import Arrow, Condition
-from curbsight.parser.regulation import Regulation
-from curbsight.parser.schedule import build_windows
-from curbsight.parser.sign import Sign
+from curbsight.parser.semantics.regulation import Regulation
+from curbsight.parser.semantics.schedule import build_windows
+from curbsight.parser.semantics.sign import Sign
 from curbsight.parser.windows import Window
 from curbsight.signs.rule import RuleKind, Side
 

@@ -33,8 +33,8 @@ _HEADINGS = {
     for phrase in PHRASES_BY_KIND[kind]
     if " " in phrase
 }
-# In percent: about one wrong letter in five.
-_MIN_HEADING_SIMILARITY = 80
+# In percent: about one wrong letter in four.
+_MIN_HEADING_SIMILARITY = 75
 
 # A run is split into the words with the lowest total cost. Two exact words beat one correction,
 # so ZONE5 is not ZONES; a correction beats an unknown word of four letters or more.

@@ -5,9 +5,9 @@ from functools import cached_property
 
 from curbsight.parser.clauses import Clause, Remark, Unexplained
 from curbsight.parser.grammar.panel import parse_clauses
-from curbsight.parser.regulation import Regulation
-from curbsight.parser.segmentation import split_regulations
-from curbsight.parser.tokenizer import tokenize_panel
+from curbsight.parser.semantics.regulation import Regulation
+from curbsight.parser.semantics.segmentation import split_regulations
+from curbsight.parser.tokenizer.panel import tokenize_panel
 from curbsight.parser.tokens import Token
 from curbsight.signs.panel import Panel, TextLine
 

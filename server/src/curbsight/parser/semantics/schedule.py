@@ -16,7 +16,7 @@ from curbsight.parser.clauses import (
     Span,
     TimeRange,
 )
-from curbsight.parser.regulation import Regulation
+from curbsight.parser.semantics.regulation import Regulation
 from curbsight.parser.windows import Window, invert_windows
 from curbsight.signs.rule import ALL_DAYS
 
@@ -109,7 +109,8 @@ def _combine_days(clauses: Sequence[Days]) -> Iterator[Window]:
     }
     included = [clause for clause in clauses if not clause.is_excluded]
     days_by_weeks: dict[tuple[int, ...], set[int]] = defaultdict(set)
-    for clause in included or [Days(frozenset(ALL_DAYS))]:
+    # HOLIDAYS alone has most likely lost its EXCEPT, so it does not narrow the week.
+    for clause in [clause for clause in included if clause.days] or [Days(frozenset(ALL_DAYS))]:
         # No sign excludes all of its own days, so such an exclusion was misread.
         days_by_weeks[clause.weeks_of_month] |= (clause.days - excluded_days) or clause.days
     for weeks, days in days_by_weeks.items():

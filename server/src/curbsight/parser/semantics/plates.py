@@ -12,11 +12,9 @@ from curbsight.parser.clauses import (
     ScheduleClause,
     TimeLimit,
 )
-from curbsight.parser.regulation import BANS, Regulation
-from curbsight.parser.sign import Sign, parse_sign
+from curbsight.parser.semantics.regulation import BANS, PLAIN_BANS, Regulation
+from curbsight.parser.semantics.sign import Sign, parse_sign
 from curbsight.signs.panel import Box, Panel
-
-_BAN_HEADINGS = {Heading.NO_PARKING, Heading.NO_STOPPING}
 
 
 def assemble_signs(panels: Sequence[Panel]) -> list[Sign]:
@@ -59,8 +57,8 @@ def _is_header(above: Regulation, below: Regulation) -> bool:
     if above.has_type(ScheduleClause | Arrow | Condition) or not (below.kind or below.schedule):
         return False
     if above.is_prohibition:
-        is_reason = below.is_prohibition and not below.has_clause(*_BAN_HEADINGS)
-        return set(above.headings) <= _BAN_HEADINGS and is_reason
+        is_reason = below.is_prohibition and not below.has_clause(*PLAIN_BANS)
+        return set(above.headings) <= set(PLAIN_BANS) and is_reason
     if above.has_type(TimeLimit):
         return not below.has_type(TimeLimit) and not below.has_clause(*BANS)
     return not above.headings and above.has_clause(Marker.TOW_AWAY, Marker.PARKING)
@@ -80,7 +78,8 @@ def _is_plate(below: Regulation, above: Regulation) -> bool:
         return not is_repeated and not (above.is_prohibition and below.has_clause(Marker.PARKING))
     # An arrow beside other words points the way to something else.
     is_arrow_plate = set(map(type, below.clauses)) == {Arrow}
-    return is_arrow_plate or below.has_type(Condition | Exemption | PermitExemption)
+    is_condition_plate = below.has_type(Condition) and not above.schedule
+    return is_arrow_plate or is_condition_plate or below.has_type(Exemption | PermitExemption)
 
 
 def _join_panels(upper: Panel, lower: Panel) -> Panel:

@@ -3,8 +3,8 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from curbsight.parser.clauses import Arrow, Heading, Marker, TimeLimit
-from curbsight.parser.sign import Sign
+from curbsight.parser.clauses import Arrow, Heading, Marker, ScheduleClause, TimeLimit
+from curbsight.parser.semantics.sign import Sign
 from curbsight.signs.rule import RuleKind
 
 
@@ -23,13 +23,11 @@ def apply_payment_instructions(signs: Sequence[Sign]) -> list[Sign]:
 
 
 def _is_payment_plate(sign: Sign) -> bool:
-    return all(
-        regulation.kind is RuleKind.METER
-        and not regulation.schedule
-        and not regulation.has_clause(Marker.OTHER_TIMES)
-        and not any(isinstance(clause, TimeLimit | Arrow) for clause in regulation.clauses)
-        for regulation in sign.regulations
-    )
+    regulation, *others = sign.regulations
+    # The arrow of PAY AT METER points to the meter; that of PAY TO PARK marks the paid side.
+    marks_side = regulation.has_type(Arrow) and regulation.has_clause(Heading.PAYMENT)
+    has_terms = regulation.has_type(ScheduleClause | TimeLimit) or regulation.applies_at_other_times
+    return regulation.kind is RuleKind.METER and not (others or marks_side or has_terms)
 
 
 def _add_payment(sign: Sign, has_plate: bool) -> Sign:

@@ -5,9 +5,9 @@ from dataclasses import replace
 from itertools import pairwise
 
 from curbsight.parser.clauses import Arrow, Heading, Marker, PermitExemption, Zone
-from curbsight.parser.regulation import Regulation
-from curbsight.parser.schedule import build_windows
-from curbsight.parser.sign import Sign
+from curbsight.parser.semantics.regulation import Regulation
+from curbsight.parser.semantics.schedule import build_windows
+from curbsight.parser.semantics.sign import Sign
 from curbsight.parser.windows import invert_windows
 
 
@@ -34,7 +34,7 @@ def _is_pair(ban: Regulation, limit: Regulation) -> bool:
         Arrow
     ):
         return False
-    if not limit.max_minutes or not limit.has_clause(PermitExemption()):
+    if not limit.max_minutes or not limit.exempts_permits:
         return False
     if ban.applies_at_other_times and ban.has_clause(Marker.EXCEPT):
         return True

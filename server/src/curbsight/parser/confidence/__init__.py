@@ -1,0 +1,1 @@
+"""Decides how far to trust a reading, and which panels it leaves unread."""

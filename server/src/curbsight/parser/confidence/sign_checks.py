@@ -1,0 +1,86 @@
+"""Checks of a sign's text. Each returns True if it finds a reason for doubt."""
+
+from itertools import pairwise
+
+from curbsight.parser.clauses import Arrow
+from curbsight.parser.semantics.sign import Sign
+from curbsight.parser.vocabulary import TokenKind
+
+_SCHEDULE_KINDS = {
+    TokenKind.MERIDIEM,
+    TokenKind.MIDNIGHT,
+    TokenKind.MONTH,
+    TokenKind.NOON,
+    TokenKind.OF_MONTH,
+    TokenKind.ORDINAL,
+    TokenKind.WEEKDAY,
+}
+_KEYWORD_KINDS = {
+    *_SCHEDULE_KINDS,
+    TokenKind.EXCEPTED,
+    TokenKind.FRAGMENT,
+    TokenKind.HOUR,
+    TokenKind.LIMIT,
+    TokenKind.METERED_HOUR,
+    TokenKind.METERED_MINUTE,
+    TokenKind.MINUTE,
+    TokenKind.WHEN,
+}
+_LINK_WORDS = ("-", "&", "THRU", "TO")
+
+
+def _has_stray_keyword(sign: Sign) -> bool:
+    """HOUR without its number, or half a time range."""
+    return any(
+        token.kind in _KEYWORD_KINDS or ":" in token.text for token in sign.unexplained_tokens
+    )
+
+
+def _has_garbled_schedule(sign: Sign) -> bool:
+    """An unknown word or a spare number directly beside a day or a time."""
+    schedule_tokens = {
+        token for token in sign.rule_tokens if token.kind in {*_SCHEDULE_KINDS, TokenKind.NUMBER}
+    }
+    garbled_tokens = {
+        token
+        for token in sign.unexplained_tokens
+        if token.kind in (TokenKind.UNKNOWN, TokenKind.NUMBER)
+    }
+    tokens = [token for token in sign.tokens if token.text not in _LINK_WORDS]
+    return any(
+        {first, second} & schedule_tokens and {first, second} & garbled_tokens
+        for first, second in pairwise(tokens)
+        if first.line_index == second.line_index
+    )
+
+
+def _has_lost_day(sign: Sign) -> bool:
+    """A link with a day on one side only: "MON &", "- FRI"."""
+    spare_links = {token for token in sign.unexplained_tokens if token.text in _LINK_WORDS}
+    return any(
+        {first, second} & spare_links and TokenKind.WEEKDAY in (first.kind, second.kind)
+        for first, second in pairwise(sign.tokens)
+        if first.line_index == second.line_index
+    )
+
+
+def _has_unassigned_arrow(sign: Sign) -> bool:
+    """One regulation has an arrow, which may or may not be meant for the others too."""
+    return len({regulation.has_type(Arrow) for regulation in sign.regulations}) > 1
+
+
+def _has_corrected_word(sign: Sign) -> bool:
+    return any(token.is_corrected for token in sign.rule_tokens)
+
+
+def _has_unexplained_text(sign: Sign) -> bool:
+    return any(token.text.isalnum() for token in sign.unexplained_tokens)
+
+
+SERIOUS_SIGN_CHECKS = (
+    _has_stray_keyword,
+    _has_garbled_schedule,
+    _has_lost_day,
+    _has_unassigned_arrow,
+)
+MINOR_SIGN_CHECKS = (_has_corrected_word, _has_unexplained_text)

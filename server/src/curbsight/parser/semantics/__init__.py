@@ -1,0 +1,1 @@
+"""Groups clauses into regulations and panels into signs, and derives their rules."""
