@@ -3,7 +3,7 @@ import pytest
 from curbsight.parser.pole import parse_panels
 from curbsight.signs.panel import Symbol, SymbolKind, TextLine
 from curbsight.signs.reading import FAILURE_THRESHOLD, WARNING_THRESHOLD
-from tests.parser.helpers import build_panel, parse_pole
+from tests.parser.helpers import build_panel, parse_pole, parse_rule
 
 
 def test_fully_understood_pole_has_full_confidence():
@@ -33,6 +33,12 @@ def test_harmless_text_gives_no_warning(text):
         pytest.param("NO PARKING 6-8AM MON &", id="lost day"),
         pytest.param("NO PARKING 6-8AM MON XQZ", id="garbled day"),
         pytest.param("NO PARKING 6-8AM MON-FRI 1-2PM", id="hours without their days"),
+        pytest.param("NO PARKING 6AM-5PM 9AM-1PM SAT", id="overlapping hours"),
+        pytest.param("NO PARKING 6AM-15PM", id="impossible hour"),
+        pytest.param("NO PARKING 6-8AM HOLIDAYS", id="holidays without days"),
+        pytest.param("NO PARKING EXCEPT SUN 9AM-1PM", id="hours of the ban or of the exception"),
+        pytest.param("3P 9AM-5PM OTHER TIMES", id="other times without a heading"),
+        pytest.param("3P 9AM-5PM\nLIBRARY PATRONS", id="unknown words below the schedule"),
         pytest.param("NO PARKING 6-8AM EXCEPT", id="EXCEPT without an object"),
         pytest.param("NO PARKING WHEN FERRY DOCKS", id="unknown condition"),
         pytest.param("NO PARKING 3:00-5:00", id="morning or afternoon"),
@@ -57,3 +63,13 @@ def test_weakly_recognized_small_print_gives_no_warning():
     panel = build_panel("NO WAITING", TextLine("IF TOWED CALL 555-0142", 0.3))
 
     assert parse_panels([panel]).confidence >= WARNING_THRESHOLD
+
+
+def test_weak_pictogram_beside_its_words_gives_no_warning():
+    panel = build_panel(Symbol(SymbolKind.NO_PARKING, 0.4), "NO PARKING")
+
+    assert parse_panels([panel]).confidence >= WARNING_THRESHOLD
+
+
+def test_unknown_word_below_a_limit_is_shown_to_the_driver():
+    assert parse_rule("3 HR PARKING\n9AM-5PM\nCLERGY").exceptions == ("Also says “CLERGY”",)

@@ -43,6 +43,27 @@ def test_limit_does_not_take_the_hours_of_the_ban_below_it():
     ]
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "PERMIT PARKING ONLY\nNO PARKING STREET SWEEPING FRI 6-8AM",
+        "NO PARKING STREET SWEEPING FRI 6-8AM\nPERMIT PARKING ONLY",
+        "NO PARKING DURING SNOW EMERGENCY\nPERMIT PARKING ONLY",
+    ],
+)
+def test_permit_sign_keeps_its_own_rule_in_a_merged_panel(text):
+    assert (RuleKind.PERMIT, None, "00:00-24:00") in describe_rules(text)
+
+
+def test_condition_with_its_own_hours_repeats_the_ban():
+    rules = parse_pole("NO PARKING 1-5AM\nDURING SNOW EMERGENCY 9AM-5PM").rules
+
+    assert [(rule.condition, format_hours(rule)) for rule in rules] == [
+        (None, "01:00-05:00"),
+        ("During snow emergency", "09:00-17:00"),
+    ]
+
+
 def test_heading_between_hours_and_days_does_not_split_them():
     rule = parse_rule("NO PARKING 6-8AM STREET SWEEPING MON-FRI")
 

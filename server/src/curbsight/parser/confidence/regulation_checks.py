@@ -1,6 +1,6 @@
 """Checks of a regulation's meaning. Each returns True if it finds a serious reason for doubt."""
 
-from itertools import takewhile
+from itertools import permutations, takewhile
 
 from curbsight.parser.clauses import (
     ANY_TIME,
@@ -56,6 +56,18 @@ def _has_uneven_rows(regulation: Regulation) -> bool:
     return len({frozenset(map(type, row)) & {TimeRange, Days} for row in rows}) > 1
 
 
+def _has_overlapping_hours(regulation: Regulation) -> bool:
+    """Two ranges in one row overlap only if the days of one were missed."""
+    return any(
+        measure_duration(first.start_minute, second.start_minute + 1)
+        <= measure_duration(first.start_minute, first.end_minute)
+        for row in split_rows(regulation.schedule)
+        for first, second in permutations(
+            {hours for hours in row if isinstance(hours, TimeRange)}, 2
+        )
+    )
+
+
 def _has_incomplete_schedule(regulation: Regulation) -> bool:
     clause_types = set(map(type, regulation.schedule))
     if regulation.kind is RuleKind.STREET_CLEANING:
@@ -68,7 +80,9 @@ def _has_incomplete_schedule(regulation: Regulation) -> bool:
 
 
 def _has_lost_heading(regulation: Regulation) -> bool:
-    return regulation.kind is None and bool(regulation.schedule)
+    return regulation.kind is None and bool(
+        regulation.schedule or regulation.applies_at_other_times
+    )
 
 
 def _has_ambiguous_number(regulation: Regulation) -> bool:
@@ -93,6 +107,7 @@ REGULATION_CHECKS = (
     _has_unclear_permit,
     _has_unclear_exception,
     _has_uneven_rows,
+    _has_overlapping_hours,
     _has_incomplete_schedule,
     _has_lost_heading,
     _has_ambiguous_number,

@@ -56,7 +56,9 @@ def parse_time(cursor: Cursor) -> ClockTime | None:
         return None
     offset = cursor.try_parse(_parse_meridiem)
     if minute >= _NOON + MINUTES_PER_HOUR:
-        return None if offset == 0 else ClockTime((minute,), is_24_hour=True)
+        # "18.30PM" is careless but clear. "15PM" is misread.
+        is_valid = offset is None or (offset == _NOON and not number.text.isdigit())
+        return ClockTime((minute,), is_24_hour=True) if is_valid else None
     if offset is not None:
         # "0AM" is 10AM with a digit lost.
         return ClockTime((minute % _NOON + offset,)) if minute >= MINUTES_PER_HOUR else None
