@@ -21,6 +21,7 @@ from tests.parser.helpers import build_panel, parse_rule
         ("TOW-AWAY 3PM-7PM", RuleKind.TOW_AWAY),
         ("Goods vehicles loading only", RuleKind.LOADING),
         ("STUDENT DROP-OFF ZONE", RuleKind.LOADING),
+        ("10 MINUTE PASSENGER ZONE", RuleKind.LOADING),
         ("NO STANDING EXCEPT DELIVERY VEHICLES", RuleKind.LOADING),
         ("3 HR PARKING", RuleKind.TIME_LIMIT),
         ("PAID PARKING 9AM-9PM", RuleKind.METER),

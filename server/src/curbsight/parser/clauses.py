@@ -43,7 +43,7 @@ class TimeLimit:
     is_metered: bool = False
     # "30 MINUTE LIMIT" can end a loading zone's text; "30 MINUTE PARKING" cannot.
     is_qualifier: bool = False
-    # Whether the text may also mean a longer limit.
+    # Whether the text may also mean another limit.
     is_ambiguous: bool = False
 
 

@@ -20,7 +20,7 @@ class TokenKind(StrEnum):
     PARKING_POSITION = auto()
 
     LOADING = auto()
-    GOODS_VEHICLE = auto()
+    LOADING_USER = auto()
     USER_CLASS = auto()
     PERMIT = auto()
     ZONE = auto()
@@ -76,6 +76,9 @@ class TokenKind(StrEnum):
     ARROW = auto()
     UNKNOWN = auto()
 
+
+# The kinds that join the two ends of a range.
+LINK_KINDS = (TokenKind.DASH, TokenKind.TO)
 
 _TABLES = tomllib.loads(files(__package__).joinpath("vocabulary.toml").read_text(encoding="utf-8"))
 

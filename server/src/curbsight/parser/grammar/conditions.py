@@ -8,6 +8,13 @@ from curbsight.parser.vocabulary import TokenKind
 _TRIGGER_KINDS = {TokenKind.TRIGGER, TokenKind.OCCASION}
 _KNOWN_KINDS = {*_TRIGGER_KINDS, TokenKind.WHEN, TokenKind.FILLER, TokenKind.MEASURE}
 _DETAIL_KINDS = {*_KNOWN_KINDS, TokenKind.UNKNOWN, TokenKind.NUMBER, TokenKind.DASH, TokenKind.OR}
+_USER_GROUP_KINDS = (
+    TokenKind.ONLY,
+    TokenKind.EXCEPTED,
+    TokenKind.PARKING,
+    TokenKind.PERMIT,
+    TokenKind.USER_CLASS,
+)
 
 
 def parse_condition(cursor: Cursor) -> Condition | None:
@@ -28,13 +35,7 @@ def parse_condition(cursor: Cursor) -> Condition | None:
     is_explicit = bool(kinds & {TokenKind.WHEN, TokenKind.TRIGGER})
     if is_explicit:
         cursor.accept_suffix("ONLY")
-    elif cursor.has_kind(
-        TokenKind.ONLY,
-        TokenKind.EXCEPTED,
-        TokenKind.PARKING,
-        TokenKind.PERMIT,
-        TokenKind.USER_CLASS,
-    ):
+    elif cursor.has_kind(*_USER_GROUP_KINDS):
         # EVENT VEHICLES ONLY names users, not a time.
         return None
     text = format_tokens(tokens).capitalize()

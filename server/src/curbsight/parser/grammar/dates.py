@@ -8,7 +8,7 @@ from curbsight.parser.clauses import DateRange, DaysOfMonth
 from curbsight.parser.grammar.cursor import Cursor
 from curbsight.parser.grammar.limits import parse_time_limit
 from curbsight.parser.grammar.times import parse_time
-from curbsight.parser.vocabulary import PHRASES_BY_KIND, TokenKind
+from curbsight.parser.vocabulary import LINK_KINDS, PHRASES_BY_KIND, TokenKind
 from curbsight.parser.windows import ALL_DATES
 
 _MONTH_NAMES = PHRASES_BY_KIND[TokenKind.MONTH]
@@ -31,7 +31,7 @@ def parse_days_of_month(cursor: Cursor) -> DaysOfMonth | None:
             ALL_DATES[::2] if parity.kind is TokenKind.ODD_DATES else ALL_DATES[1::2]
         )
     first = _parse_day(cursor)
-    if first is None or not cursor.accept_kind(TokenKind.DASH, TokenKind.TO):
+    if first is None or not cursor.accept_kind(*LINK_KINDS):
         return None
     last = ALL_DATES[-1] if cursor.accept_text("END") else _parse_day(cursor)
     if last is None or last < first or not cursor.accept_kind(TokenKind.OF_MONTH):
@@ -44,7 +44,7 @@ def parse_date_range(cursor: Cursor) -> DateRange | None:
     if cursor.accept_kind(TokenKind.ALL_YEAR):
         return DateRange(None, None)
     is_numeric = cursor.can_parse(_parse_numeric_date)
-    follows_link = cursor.has_kind(TokenKind.DASH, TokenKind.TO, offset=-1)
+    follows_link = cursor.has_kind(*LINK_KINDS, offset=-1)
     start = _parse_date(cursor)
     if start is None:
         return None
@@ -52,7 +52,7 @@ def parse_date_range(cursor: Cursor) -> DateRange | None:
     # A date narrows a rule sharply, so a single one must be unmistakable: not the fraction 1/2,
     # the verb MAY, or half of a range.
     is_single_date = start.day and (start.year or not is_numeric) and not follows_link
-    if end is None and (not is_single_date or cursor.has_kind(TokenKind.DASH, TokenKind.TO)):
+    if end is None and (not is_single_date or cursor.has_kind(*LINK_KINDS)):
         return None
     try:
         return _build_range(start, end or start)
@@ -62,7 +62,7 @@ def parse_date_range(cursor: Cursor) -> DateRange | None:
 
 def _parse_range_end(cursor: Cursor, start: _PartialDate) -> _PartialDate | None:
     """Without a dash, a second date still ends a range: that reading covers both dates."""
-    is_linked = cursor.accept_run(TokenKind.DASH, TokenKind.TO)
+    is_linked = cursor.accept_run(*LINK_KINDS)
     if end := _parse_date(cursor):
         return end
     day = _parse_day(cursor) if is_linked else None
@@ -107,9 +107,9 @@ def _parse_day(cursor: Cursor) -> int | None:
 def _parse_start_of_hours(cursor: Cursor) -> bool | None:
     """Match the 7 of "NOV 7AM-9AM" and of "NOV 7-9AM", but not of "NOV 7-9"."""
     time = parse_time(cursor)
-    if time and not time.has_meridiem and cursor.accept_kind(TokenKind.DASH, TokenKind.TO):
+    if time and not time.has_meridiem and cursor.accept_kind(*LINK_KINDS):
         time = parse_time(cursor)
-        if cursor.has_kind(TokenKind.DASH, TokenKind.TO):
+        if cursor.has_kind(*LINK_KINDS):
             return None
     return True if time and time.has_meridiem else None
 

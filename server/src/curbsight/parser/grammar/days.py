@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from curbsight.parser.clauses import Days, Exemption
 from curbsight.parser.grammar.cursor import Cursor, format_tokens
-from curbsight.parser.vocabulary import PHRASES_BY_KIND, TokenKind
+from curbsight.parser.vocabulary import LINK_KINDS, PHRASES_BY_KIND, TokenKind
 from curbsight.signs.rule import ALL_DAYS, LAST_WEEK_OF_MONTH
 
 _WEEKDAY_NAMES = PHRASES_BY_KIND[TokenKind.WEEKDAY]
@@ -125,7 +125,7 @@ def _build_range(first_day: int, last_day: int) -> Days:
 
 
 def _parse_linked_weekday(cursor: Cursor) -> int | None:
-    is_linked = cursor.accept_run(TokenKind.DASH, TokenKind.TO)
+    is_linked = cursor.accept_run(*LINK_KINDS)
     return _parse_weekday_or_initial(cursor) if is_linked else None
 
 

@@ -77,12 +77,12 @@ def _parse_limit_without_unit(cursor: Cursor) -> TimeLimit | None:
     The small unit beside a tall digit is often missed or garbled.
     """
     amount = _parse_amount(cursor) if cursor.is_at_line_start else None
-    cursor.accept_kind(TokenKind.UNKNOWN)
+    garbled_unit = cursor.accept_kind(TokenKind.UNKNOWN)
     if amount is None or not cursor.has_kind(TokenKind.PARKING, TokenKind.LIMIT, TokenKind.PAYMENT):
         return None
     cursor.accept_run(TokenKind.PARKING, TokenKind.LIMIT)
     unit_minutes = MINUTES_PER_HOUR if amount <= _MAX_IMPLIED_HOURS else 1
-    return TimeLimit(int(amount * unit_minutes))
+    return TimeLimit(int(amount * unit_minutes), is_ambiguous=garbled_unit is not None)
 
 
 def _parse_hours_before_p(cursor: Cursor) -> TimeLimit | None:
@@ -122,9 +122,6 @@ def _parse_fraction(cursor: Cursor) -> Fraction | None:
         return Fraction(1, 2)
     if not (numerator or is_at_line_start) or not cursor.accept_text("/"):
         return None
-    denominator = cursor.accept_text("2", "4")
-    return (
-        Fraction(int(numerator.text) if numerator else 1, int(denominator.text))
-        if denominator
-        else None
-    )
+    if (denominator := cursor.accept_text("2", "4")) is None:
+        return None
+    return Fraction(int(numerator.text) if numerator else 1, int(denominator.text))

@@ -38,11 +38,8 @@ def _parse_notice(cursor: Cursor) -> Token | None:
 def _parse_other_duration(cursor: Cursor) -> Token | None:
     """A duration that is no limit: NO RETURN WITHIN 1 HOUR, 25 CENTS PER 15 MIN."""
     prefix = cursor.accept_kind(TokenKind.NO_RETURN) or cursor.accept_text("PER")
-    return (
-        prefix
-        if prefix and (cursor.accept_kind(TokenKind.HOUR) or parse_time_limit(cursor))
-        else None
-    )
+    has_duration = cursor.accept_kind(TokenKind.HOUR) or parse_time_limit(cursor)
+    return prefix if has_duration else None
 
 
 def _parse_price(cursor: Cursor) -> Token | None:

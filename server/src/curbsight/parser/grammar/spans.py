@@ -5,7 +5,7 @@ from curbsight.parser.grammar.cursor import Cursor
 from curbsight.parser.grammar.dates import parse_days_of_month
 from curbsight.parser.grammar.days import parse_weekday
 from curbsight.parser.grammar.times import parse_time
-from curbsight.parser.vocabulary import TokenKind
+from curbsight.parser.vocabulary import LINK_KINDS, TokenKind
 from curbsight.parser.windows import MINUTES_PER_WEEK, Window, build_daily_windows
 from curbsight.signs.rule import MINUTES_PER_DAY
 
@@ -14,7 +14,7 @@ def parse_weekly_span(cursor: Cursor) -> Span | None:
     """weekly_span = weekday time TO weekday time | time weekday TO time weekday"""
     is_day_first = cursor.has_kind(TokenKind.WEEKDAY)
     start = _parse_week_minute(cursor)
-    if start is None or not cursor.accept_kind(TokenKind.DASH, TokenKind.TO):
+    if start is None or not cursor.accept_kind(*LINK_KINDS):
         return None
     if cursor.has_kind(TokenKind.WEEKDAY) != is_day_first:
         return None
@@ -28,7 +28,7 @@ def parse_alternate_date_span(cursor: Cursor) -> Span | None:
     """alternate_date_span = time days_of_month TO time days_of_month"""
     start = _parse_exact_time(cursor)
     dates = parse_days_of_month(cursor)
-    if start is None or dates is None or not cursor.accept_kind(TokenKind.DASH, TokenKind.TO):
+    if start is None or dates is None or not cursor.accept_kind(*LINK_KINDS):
         return None
     end = _parse_exact_time(cursor)
     if end is None or end > start or parse_days_of_month(cursor) is None:

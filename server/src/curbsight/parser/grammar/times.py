@@ -6,12 +6,12 @@ from itertools import product
 
 from curbsight.parser.clauses import ANY_TIME, TimeRange
 from curbsight.parser.grammar.cursor import Cursor, format_tokens
-from curbsight.parser.vocabulary import TokenKind
+from curbsight.parser.vocabulary import LINK_KINDS, TokenKind
 from curbsight.parser.windows import measure_duration
 from curbsight.signs.rule import MINUTES_PER_DAY, MINUTES_PER_HOUR
 
 _NOON = 12 * MINUTES_PER_HOUR
-# Signs use round minutes, 12:01 and 11:59. Any other value is a misreading or a phone number.
+# Signs use round minutes, or 12:01, 8:29 and 11:59. Others are misreadings or phone numbers.
 _POSTED_MINUTES = {*range(0, MINUTES_PER_HOUR, 5), 1, 29, 59}
 # Without AM or PM, a start from 7 o'clock is in the morning. "4-6" may be either.
 _EARLIEST_IMPLIED_MORNING = 7 * MINUTES_PER_HOUR
@@ -105,14 +105,11 @@ def _parse_full_time(cursor: Cursor) -> ClockTime | None:
 
 
 def _parse_range_end(cursor: Cursor) -> ClockTime | None:
-    if not cursor.accept_kind(TokenKind.DASH, TokenKind.TO):
+    """Match "-6PM", unless that time starts another range or a limit."""
+    if not cursor.accept_kind(*LINK_KINDS):
         return None
     time = parse_time(cursor)
-    return (
-        None
-        if cursor.has_kind(TokenKind.DASH, TokenKind.TO, TokenKind.HOUR, TokenKind.MINUTE)
-        else time
-    )
+    return None if cursor.has_kind(*LINK_KINDS, TokenKind.HOUR, TokenKind.MINUTE) else time
 
 
 def _parse_named_time(cursor: Cursor) -> int | None:

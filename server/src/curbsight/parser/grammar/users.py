@@ -5,15 +5,12 @@ from dataclasses import dataclass
 from curbsight.parser.clauses import Clause, Condition, Exemption, Heading, PermitExemption, Zone
 from curbsight.parser.grammar.conditions import parse_condition
 from curbsight.parser.grammar.cursor import Cursor, format_tokens
-from curbsight.parser.grammar.free_text import (
-    MAX_FREE_TEXT_LENGTH,
-    is_at_quantity,
-)
+from curbsight.parser.grammar.free_text import MAX_FREE_TEXT_LENGTH, is_at_quantity
 from curbsight.parser.grammar.zones import parse_zones
 from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import TokenKind
 
-_LOADING_KINDS = (TokenKind.LOADING, TokenKind.GOODS_VEHICLE)
+_LOADING_KINDS = (TokenKind.LOADING, TokenKind.LOADING_USER)
 _CLASS_KINDS = (*_LOADING_KINDS, TokenKind.USER_CLASS)
 _WORD_KINDS = (*_CLASS_KINDS, TokenKind.PERMIT, TokenKind.FILLER, TokenKind.UNKNOWN)
 _CONNECTIVE_KINDS = (TokenKind.AND, TokenKind.OR, TokenKind.DASH)

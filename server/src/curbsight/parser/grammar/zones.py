@@ -2,9 +2,7 @@
 
 from curbsight.parser.clauses import Zone
 from curbsight.parser.grammar.cursor import Cursor, format_tokens
-from curbsight.parser.grammar.free_text import (
-    is_at_quantity,
-)
+from curbsight.parser.grammar.free_text import is_at_quantity
 from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import TokenKind
 
@@ -58,12 +56,14 @@ def _parse_next_name(cursor: Cursor) -> Zone | None:
 
 
 def _parse_name(cursor: Cursor) -> Zone | None:
+    """name = name_part {name_part, with no space before it}"""
     starts_line = cursor.is_at_line_start
     if is_at_quantity(cursor) or (first_part := cursor.accept_token(_is_name_part)) is None:
         return None
     name = first_part.text
     while part := cursor.accept_token(lambda token: token.is_attached and _is_name_part(token)):
         name += part.text
+    # Small print below PERMIT may start with a fragment that looks like a name.
     starts_other_text = (
         starts_line
         and not cursor.is_at_line_start

@@ -88,7 +88,7 @@ class Regulation:
         return [
             token.spelling
             for token in tokens
-            if token.kind in (TokenKind.USER_CLASS, TokenKind.GOODS_VEHICLE)
+            if token.kind in (TokenKind.USER_CLASS, TokenKind.LOADING_USER)
             or (token.kind is TokenKind.UNKNOWN and len(token.text) >= _MIN_UNKNOWN_WORD_LENGTH)
         ]
 

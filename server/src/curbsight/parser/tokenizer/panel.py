@@ -3,9 +3,10 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
+from curbsight.parser.tokenizer.damaged_lines import correct_line
 from curbsight.parser.tokenizer.normalization import split_runs
 from curbsight.parser.tokenizer.short_words import correct_short_words
-from curbsight.parser.tokenizer.spelling import NUMBER_PATTERN, correct_line, split_words
+from curbsight.parser.tokenizer.spelling import NUMBER_PATTERN, split_words
 from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import CANONICAL_WORDS, KINDS_BY_PHRASE, TokenKind
 from curbsight.signs.panel import Panel, Symbol, SymbolKind, TextLine

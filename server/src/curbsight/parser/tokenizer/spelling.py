@@ -5,10 +5,10 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import lru_cache
 
-from rapidfuzz import fuzz, process
+from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from curbsight.parser.vocabulary import CANONICAL_WORDS, PHRASES_BY_KIND, TokenKind
+from curbsight.parser.vocabulary import CANONICAL_WORDS
 
 NUMBER_PATTERN = re.compile(r"[0-9]+([:.][0-9]+)?")
 
@@ -18,23 +18,6 @@ _CORRECTABLE_WORDS = [word for word in CANONICAL_WORDS if len(word) >= _MIN_CORR
 _MAX_WORD_LENGTH = max(map(len, CANONICAL_WORDS)) + 1
 # Longer than any printed line. Splitting takes time quadratic in the length.
 _MAX_RUN_LENGTH = 48
-
-# Phrases that fill a line, and are distinctive enough to survive several wrong letters.
-_HEADINGS = {
-    phrase.replace(" ", ""): phrase.split()
-    for kind in (
-        TokenKind.NO_PARKING,
-        TokenKind.NO_STOPPING,
-        TokenKind.STREET_CLEANING,
-        TokenKind.TOW_AWAY,
-        TokenKind.SCHOOL_DAYS,
-        TokenKind.REMARK,
-    )
-    for phrase in PHRASES_BY_KIND[kind]
-    if " " in phrase
-}
-# In percent: about one wrong letter in four.
-_MIN_HEADING_SIMILARITY = 75
 
 # A run is split into the words with the lowest total cost. Two exact words beat one correction,
 # so ZONE5 is not ZONES; a correction beats an unknown word of four letters or more.
@@ -59,6 +42,7 @@ def split_words(run: str) -> tuple[Word, ...]:
     """Return the most likely words of a run without spaces: N0PARKING8AM is NO PARKING 8 AM."""
     if run in CANONICAL_WORDS or len(run) > _MAX_RUN_LENGTH:
         return (Word(run),)
+    # The cost and the words of the best split of each prefix, by its length.
     best_splits: dict[int, tuple[int, tuple[Word, ...]]] = {0: (0, ())}
     for end in range(1, len(run) + 1):
         candidates = [
@@ -69,20 +53,6 @@ def split_words(run: str) -> tuple[Word, ...]:
         if candidates:
             best_splits[end] = min(candidates, key=lambda candidate: candidate[0])
     return best_splits[len(run)][1] if len(run) in best_splits else (Word(run),)
-
-
-def correct_line(runs: list[str]) -> list[str] | None:
-    """Return the word or phrase of which `runs`, a whole line, is a damaged reading, if any."""
-    letters = "".join(runs)
-    if not letters.isalpha() or all(run in CANONICAL_WORDS for run in runs):
-        return None
-    if letters in CANONICAL_WORDS or letters in _HEADINGS:
-        return [letters] if len(runs) > 1 else None
-    candidates = [text for text in _HEADINGS if text[0] == letters[0] and len(text) >= len(letters)]
-    match = process.extractOne(
-        letters, candidates, scorer=fuzz.ratio, score_cutoff=_MIN_HEADING_SIMILARITY
-    )
-    return _HEADINGS[match[0]] if match else None
 
 
 def find_similar_word(text: str, spellings: Iterable[str]) -> str | None:
@@ -109,9 +79,9 @@ def _match_word(run: str, start: int, end: int) -> tuple[int, Word] | None:
         return _LOOKALIKE_COST, Word(letters, is_corrected=True)
     # A digit at either end is a number beside the word, and must not be edited away.
     has_letter_ends = text[0].isalpha() and text[-1].isalpha()
-    is_correctable = (
-        has_letter_ends and _MIN_CORRECTED_LENGTH - is_delimited <= len(text) <= _MAX_WORD_LENGTH
-    )
+    # Only a word that stands alone is matched after it has lost one of five letters.
+    min_length = _MIN_CORRECTED_LENGTH - 1 if is_delimited else _MIN_CORRECTED_LENGTH
+    is_correctable = has_letter_ends and min_length <= len(text) <= _MAX_WORD_LENGTH
     if is_correctable and (spelling := find_similar_word(letters, _CORRECTABLE_WORDS)):
         return _MISSPELLED_COST, Word(spelling, is_corrected=True)
     if text.isalpha():
