@@ -1,3 +1,6 @@
+// The fake phone's time zone, which has daylight-saving changes.
+process.env.TZ = 'America/New_York';
+
 module.exports = {
   // The first test of a file also loads React Native and the whole app.
   testTimeout: 60_000,

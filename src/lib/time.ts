@@ -90,8 +90,14 @@ export function formatTimeLeft(timestamp: string, now: Date): string {
   return formatDuration(moment(timestamp).diff(moment(now).startOf('minute')));
 }
 
-/** Returns the number of calendar days from `now` to `instant`, in the offset of `instant`. */
+/** Returns the number of calendar days from `now` to `instant`, in the time zone of `instant`. */
 function getDayOffset(instant: Moment, now: Date): number {
-  const today = moment(now).utcOffset(instant.utcOffset()).startOf('day');
-  return instant.clone().startOf('day').diff(today, 'days');
+  // A daylight-saving change can lie between the two, and only the phone's zone rules are known.
+  const isInPhoneTimeZone = instant.clone().local().utcOffset() === instant.utcOffset();
+  const today = isInPhoneTimeZone ? moment(now) : moment(now).utcOffset(instant.utcOffset());
+  return getCalendarDate(instant).diff(getCalendarDate(today), 'days');
+}
+
+function getCalendarDate(instant: Moment): Moment {
+  return moment.utc([instant.year(), instant.month(), instant.date()]);
 }

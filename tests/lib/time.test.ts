@@ -23,6 +23,17 @@ describe('formatTimeAndDay', () => {
   ])('formats %s as "%s"', (timestamp, expected) => {
     expect(formatTimeAndDay(timestamp, TUESDAY_EVENING, true)).toBe(expected);
   });
+
+  it.each([
+    ['2027-11-07T08:00:00-05:00', '2027-11-07T00:30:00-04:00', '08:00'],
+    ['2027-03-14T08:00:00-04:00', '2027-03-13T23:30:00-05:00', '08:00 tomorrow'],
+  ])('names the day of %s at %s, before a daylight-saving change', (timestamp, now, expected) => {
+    expect(formatTimeAndDay(timestamp, new Date(now), true)).toBe(expected);
+  });
+
+  it('counts days in the timestamp’s offset if the phone is in another time zone', () => {
+    expect(formatTimeAndDay('2027-01-13T17:00:00+11:00', TUESDAY_EVENING, true)).toBe('17:00');
+  });
 });
 
 describe('formatDay', () => {
