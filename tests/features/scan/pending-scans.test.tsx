@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { READINGS } from '@dev/in-memory-api/readings';
+import { ONE_ARROW_READING } from '@tests/features/verdict/render-verdict';
 import { advanceTime, renderApp } from '@tests/support/render-app';
 import {
   countRequests,
@@ -185,6 +186,25 @@ describe('the announcement', () => {
     await setOnline(device, true);
 
     expect(await screen.findByText('418 Alder Street: parking time has run out')).toBeOnTheScreen();
+  });
+
+  it('names the side of a YES that covers only one side', async () => {
+    const { api, device } = await renderScanKeptOffline();
+    api.nextReading = ONE_ARROW_READING;
+
+    await setOnline(device, true);
+
+    expect(await screen.findByText('418 Alder Street, left of the pole: YES')).toBeOnTheScreen();
+  });
+
+  it('does not say that time has run out before the extended deadline', async () => {
+    const { api, device } = await renderScanKeptOffline();
+    api.nextReading = READINGS.meter;
+    device.setNow('2027-01-12T19:00:00-05:00');
+
+    await setOnline(device, true);
+
+    expect(await screen.findByText(ANNOUNCEMENT)).toBeOnTheScreen();
   });
 
   it('reports an unreadable photo', async () => {

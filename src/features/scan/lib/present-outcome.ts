@@ -3,9 +3,10 @@ import { StackActions } from '@react-navigation/native';
 
 import type { ScanDetail } from '@/api/types';
 import type { ShowToast, Toast } from '@/components/toast';
-import { VERDICT_BADGES } from '@/constants/verdicts';
+import { LOW_CONFIDENCE_WARNING, VERDICT_BADGES } from '@/constants/verdicts';
 import { UPLOAD_FAILURES, type UploadFailure } from '@/features/scan/lib/upload-failure';
-import { hasPassed } from '@/lib/time';
+import { hasStayExpired } from '@/features/verdict/lib/scan-age';
+import { describeSide, findSideVerdict } from '@/lib/sides';
 import { navigationRef } from '@/navigation/navigation-ref';
 import type { RootStackParamList } from '@/navigation/routes';
 
@@ -50,13 +51,17 @@ function summarizeResult(scan: ScanDetail, now: Date): Toast {
   if (scan.verdict === null) {
     return { message: 'We couldn’t read your pending scan', tone: 'warning' };
   }
-  const subject = scan.address ?? 'Your pending scan';
+  const side = scan.headlineSide ?? 'both';
+  const subject = [scan.address ?? 'Your pending scan', describeSide(side)?.toLowerCase()]
+    .filter(Boolean)
+    .join(', ');
+  const sideVerdict = findSideVerdict(scan, side);
   // The verdict is for the time of the photo, which can be long past.
-  if (scan.parkUntil !== null && hasPassed(scan.parkUntil, now)) {
+  if (sideVerdict && hasStayExpired(scan, sideVerdict, now)) {
     return { message: `${subject}: parking time has run out`, tone: 'danger' };
   }
   if (scan.isLowConfidence) {
-    return { message: `${subject}: Sign unclear — check it yourself`, tone: 'warning' };
+    return { message: `${subject}: ${LOW_CONFIDENCE_WARNING}`, tone: 'warning' };
   }
   const { label, tone } = VERDICT_BADGES[scan.verdict];
   return { message: `${subject}: ${label}`, tone };

@@ -1,4 +1,5 @@
-import type { ScanSummary } from '@/api/types';
+import type { ScanSide, ScanSummary } from '@/api/types';
+import { findCurrentDeadline } from '@/lib/deadlines';
 import { addMinutes, hasPassed, MINUTES_PER_DAY } from '@/lib/time';
 
 /** After this time, what held at `takenAt` is no longer presented as holding "now". */
@@ -12,4 +13,10 @@ export function isRecentScan({ takenAt }: ScanSummary, now: Date): boolean {
 /** Returns the timestamp up to which the server looked for a deadline. */
 export function getHorizon({ takenAt }: ScanSummary): string {
   return addMinutes(takenAt, HORIZON_MINUTES);
+}
+
+/** Whether a permitted stay is past its last deadline or, without one, past the horizon. */
+export function hasStayExpired(scan: ScanSummary, sideVerdict: ScanSide, now: Date): boolean {
+  const end = findCurrentDeadline(sideVerdict, now)?.timestamp ?? getHorizon(scan);
+  return sideVerdict.verdict !== 'no' && hasPassed(end, now);
 }

@@ -1,7 +1,7 @@
 import type { ScanDetail, ScanSide, Side, Verdict } from '@/api/types';
 import type { BadgeProps } from '@/components/badge';
 import { VERDICT_BADGES } from '@/constants/verdicts';
-import { getHorizon, isRecentScan } from '@/features/verdict/lib/scan-age';
+import { getHorizon, hasStayExpired, isRecentScan } from '@/features/verdict/lib/scan-age';
 import {
   type Deadline,
   findCurrentDeadline,
@@ -54,7 +54,7 @@ export function summarizeVerdict(
   }
 
   const deadline = findCurrentDeadline(sideVerdict, now);
-  if (hasPassed(deadline?.timestamp ?? getHorizon(scan), now)) {
+  if (hasStayExpired(scan, sideVerdict, now)) {
     return {
       status: 'expired',
       headline: deadline ? 'Deadline passed' : 'Over 7 days old',
