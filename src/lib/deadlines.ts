@@ -1,4 +1,5 @@
-import type { MoveReason, ScanSide } from '@/api/types';
+import type { MoveReason, ScanDetail, ScanSide, Side } from '@/api/types';
+import { findSideVerdict } from '@/lib/sides';
 import { addMinutes, formatTimeAndDay, hasPassed } from '@/lib/time';
 
 export interface Deadline {
@@ -24,8 +25,14 @@ export function listDeadlines(sideVerdict: ScanSide): Deadline[] {
   return deadlines;
 }
 
-export function listUpcomingDeadlines(sideVerdict: ScanSide, now: Date): Deadline[] {
+function listUpcomingDeadlines(sideVerdict: ScanSide, now: Date): Deadline[] {
   return listDeadlines(sideVerdict).filter(({ timestamp }) => !hasPassed(timestamp, now));
+}
+
+/** Returns null if `side` has no deadline after `now`, and so can have no reminder. */
+export function findNextDeadline(scan: ScanDetail, side: Side, now: Date): Deadline | null {
+  const sideVerdict = findSideVerdict(scan, side);
+  return sideVerdict && (listUpcomingDeadlines(sideVerdict, now)[0] ?? null);
 }
 
 /** Returns the next deadline, else the last one that passed, or null if the side has none. */

@@ -105,6 +105,17 @@ describe('deadline', () => {
     expect(getVerdictCard()).not.toHaveTextContent(/you can stay/);
   });
 
+  it('stays at the paid time after that has run out', async () => {
+    const { user, device } = await renderReminder(READINGS.meter);
+    await selectOption(user, '1 hour');
+    await pressButton(user, 'Save reminder');
+    await setClock(device, getTimeToday('16:05'));
+
+    await pressButton(user, 'Edit reminder');
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/16:00.*Time is up/);
+  });
+
   it('has no paid time without a meter', async () => {
     await renderReminder();
 

@@ -6,7 +6,7 @@ import { AppText } from '@/components/app-text';
 import { MAX_FIXED_FONT_SCALE, Spacing } from '@/constants/design';
 import { useTheme } from '@/hooks/use-theme';
 import { type Deadline, getDeadlineLabel } from '@/lib/deadlines';
-import { formatRelativeDay, formatTime, formatTimeLeft } from '@/lib/time';
+import { formatRelativeDay, formatTime, formatTimeLeft, hasPassed } from '@/lib/time';
 import { useServices } from '@/services';
 
 const MIN_DIAMETER = 184;
@@ -40,6 +40,7 @@ export function CountdownRing({
     ? MIN_DIAMETER
     : Math.max(MIN_DIAMETER, height * WINDOW_HEIGHT_RATIO);
   const diameter = baseDiameter * Math.min(Math.max(fontScale, 1), MAX_FIXED_FONT_SCALE);
+  const isExpired = hasPassed(deadline.timestamp, now);
   const endMs = Date.parse(deadline.timestamp);
   const remainingRatio = (endMs - now.getTime()) / (endMs - Date.parse(parkedAt));
   const day = formatRelativeDay(deadline.moveBy, now);
@@ -50,14 +51,16 @@ export function CountdownRing({
   return (
     <View accessible role="timer" style={[styles.ring, { width: diameter }]}>
       <Svg style={StyleSheet.absoluteFill} viewBox="0 0 100 100">
-        <Circle {...RING} stroke={colors.border} />
-        <Circle
-          {...RING}
-          stroke={colors.warningFill}
-          strokeDasharray={[CIRCUMFERENCE * remainingRatio, CIRCUMFERENCE]}
-          strokeLinecap="round"
-          transform="rotate(-90 50 50)"
-        />
+        <Circle {...RING} stroke={isExpired ? colors.dangerFill : colors.border} />
+        {!isExpired && (
+          <Circle
+            {...RING}
+            stroke={colors.warningFill}
+            strokeDasharray={[CIRCUMFERENCE * remainingRatio, CIRCUMFERENCE]}
+            strokeLinecap="round"
+            transform="rotate(-90 50 50)"
+          />
+        )}
       </Svg>
       <AppText {...textProps} color="neutral" variant="eyebrow">
         {getDeadlineLabel(deadline)}
@@ -74,8 +77,8 @@ export function CountdownRing({
           {day}
         </AppText>
       )}
-      <AppText {...textProps} color="neutral" variant="detail">
-        {formatTimeLeft(deadline.timestamp, now)} left
+      <AppText {...textProps} color={isExpired ? 'danger' : 'neutral'} variant="detail">
+        {isExpired ? 'Time is up' : `${formatTimeLeft(deadline.timestamp, now)} left`}
       </AppText>
     </View>
   );

@@ -6,12 +6,13 @@ import { Section } from '@/components/section';
 import { PaidTimePicker } from '@/features/reminder/components/paid-time-picker';
 import { createPaidDeadline } from '@/features/reminder/lib/paid-time';
 import { type Deadline, listDeadlines } from '@/lib/deadlines';
-import { formatTimeAndDay, hasPassed } from '@/lib/time';
+import { formatTimeAndDay } from '@/lib/time';
 import { useServices } from '@/services';
 
 interface DeadlinePickerProps {
   parkedAt: string;
   sideVerdict: ScanSide;
+  postedDeadline: Deadline;
   deadline: Deadline;
   now: Date;
   onChange: (deadline: Deadline) => void;
@@ -21,15 +22,13 @@ interface DeadlinePickerProps {
 export function DeadlinePicker({
   parkedAt,
   sideVerdict,
+  postedDeadline,
   deadline,
   now,
   onChange,
-}: DeadlinePickerProps): ReactElement | null {
+}: DeadlinePickerProps): ReactElement {
   const { locale } = useServices();
-  const [postedDeadline, extension] = listDeadlines(sideVerdict);
-  if (!postedDeadline || hasPassed(postedDeadline.timestamp, now)) {
-    return null;
-  }
+  const [, extension] = listDeadlines(sideVerdict);
   const paidDeadline = createPaidDeadline(deadline.timestamp, postedDeadline);
 
   return (

@@ -23,13 +23,13 @@ import {
 } from '@/features/reminder/lib/lead-times';
 import { useInitialReminder } from '@/features/reminder/reminder-store';
 import type { Deadline } from '@/lib/deadlines';
-import { formatTimeAndDay, hasPassed } from '@/lib/time';
+import { formatTimeAndDay } from '@/lib/time';
 import { useServices } from '@/services';
 
 interface ReminderFormProps {
   scan: ScanDetail;
   sideVerdict: ScanSide;
-  defaultDeadline: Deadline;
+  nextDeadline: Deadline;
   now: Date;
   onSaved: () => void;
 }
@@ -37,7 +37,7 @@ interface ReminderFormProps {
 export function ReminderForm({
   scan,
   sideVerdict,
-  defaultDeadline,
+  nextDeadline,
   now,
   onSaved,
 }: ReminderFormProps): ReactElement {
@@ -46,14 +46,16 @@ export function ReminderForm({
   const allowExactAlarms = useAllowExactAlarms();
   const saveMutation = useSaveReminder(scan, onSaved);
   const reminder = useInitialReminder(scan.id);
-  const { side, schedule } = sideVerdict;
+  const { side, parkUntil, schedule } = sideVerdict;
   const [chosenDeadline, setChosenDeadline] = useState(
-    reminder?.side === side ? reminder.deadline : defaultDeadline,
+    reminder?.side === side ? reminder.deadline : nextDeadline,
   );
   const [leadTimeId, setLeadTimeId] = useState<LeadTimeId>(
     reminder?.leadTime.id ?? DEFAULT_LEAD_TIME_ID,
   );
-  const deadline = hasPassed(chosenDeadline.timestamp, now) ? defaultDeadline : chosenDeadline;
+  // After `parkUntil`, only the extended deadline remains.
+  const canChooseDeadline = nextDeadline.timestamp === parkUntil;
+  const deadline = canChooseDeadline ? chosenDeadline : nextDeadline;
   const leadTimes = listLeadTimes(deadline.timestamp, schedule);
   const leadTime = selectLeadTime(leadTimes, leadTimeId, now);
 
@@ -75,13 +77,16 @@ export function ReminderForm({
         parkedAt={scan.takenAt}
       />
       <ChosenSideLabel align="center" scan={scan} />
-      <DeadlinePicker
-        deadline={deadline}
-        now={now}
-        onChange={setChosenDeadline}
-        parkedAt={scan.takenAt}
-        sideVerdict={sideVerdict}
-      />
+      {canChooseDeadline && (
+        <DeadlinePicker
+          deadline={deadline}
+          now={now}
+          onChange={setChosenDeadline}
+          parkedAt={scan.takenAt}
+          postedDeadline={nextDeadline}
+          sideVerdict={sideVerdict}
+        />
+      )}
       <Section title="Warn me before">
         <ChipGroup
           label="Warn me before"

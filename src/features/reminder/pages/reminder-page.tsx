@@ -11,7 +11,7 @@ import { useChosenSide } from '@/hooks/use-chosen-side';
 import { useNow } from '@/hooks/use-now';
 import { useOpenSettings } from '@/hooks/use-open-settings';
 import { usePermission } from '@/hooks/use-permission';
-import { listUpcomingDeadlines } from '@/lib/deadlines';
+import { findNextDeadline } from '@/lib/deadlines';
 import { findSideVerdict } from '@/lib/sides';
 import { SECOND_MS } from '@/lib/time';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -49,8 +49,9 @@ function ScanReminder({ scan }: { scan: ScanDetail }): ReactElement {
   const permission = usePermission('notifier');
   const openSettings = useOpenSettings();
   const [isSaved, setIsSaved] = useState(false);
-  const sideVerdict = findSideVerdict(scan, useChosenSide(scan));
-  const nextDeadline = sideVerdict && listUpcomingDeadlines(sideVerdict, now)[0];
+  const side = useChosenSide(scan);
+  const sideVerdict = findSideVerdict(scan, side);
+  const nextDeadline = findNextDeadline(scan, side, now);
 
   if (!sideVerdict || !nextDeadline) {
     return (
@@ -75,7 +76,7 @@ function ScanReminder({ scan }: { scan: ScanDetail }): ReactElement {
   return (
     <>
       <ReminderForm
-        defaultDeadline={nextDeadline}
+        nextDeadline={nextDeadline}
         now={now}
         onSaved={() => setIsSaved(true)}
         scan={scan}

@@ -7,8 +7,7 @@ import { Spacing } from '@/constants/design';
 import { useReminder } from '@/features/reminder/reminder-store';
 import { useChosenSide } from '@/hooks/use-chosen-side';
 import { useNow } from '@/hooks/use-now';
-import { listUpcomingDeadlines } from '@/lib/deadlines';
-import { findSideVerdict } from '@/lib/sides';
+import { findNextDeadline } from '@/lib/deadlines';
 import { useRootNavigation } from '@/navigation/routes';
 
 export function VerdictActions({ scan }: { scan: ScanDetail }): ReactElement {
@@ -16,8 +15,7 @@ export function VerdictActions({ scan }: { scan: ScanDetail }): ReactElement {
   const now = useNow();
   const side = useChosenSide(scan);
   const reminder = useReminder(scan.id);
-  const sideVerdict = findSideVerdict(scan, side);
-  const hasDeadline = sideVerdict !== null && listUpcomingDeadlines(sideVerdict, now).length > 0;
+  const hasDeadline = findNextDeadline(scan, side, now) !== null;
 
   return (
     <View style={styles.actions}>
