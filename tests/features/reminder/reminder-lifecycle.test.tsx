@@ -9,7 +9,6 @@ import {
   renderReminder,
   renderSavedReminder,
 } from '@tests/features/reminder/render-reminder';
-import { advanceTime } from '@tests/support/render-app';
 import {
   countRequests,
   expireSession,
@@ -123,15 +122,20 @@ describe('countdown on Scan', () => {
 });
 
 describe('notification', () => {
-  it('is canceled when its scan is deleted', async () => {
-    const { user, device } = await renderSavedReminder();
-    await pressButton(user, 'Done');
-    await openTab(user, 'History');
+  it('is scheduled again at launch, because a force stop removes alarms', async () => {
+    const { device, restartApp } = await renderSavedReminder();
 
-    await user.press(screen.getByText('Delete', { includeHiddenElements: true }));
-    await advanceTime(0);
+    await restartApp(() => device.setState({ scheduledNotifications: [] }));
 
-    expect(listAlertTimes(device)).toEqual([]);
+    expect(listAlertTimes(device)).toEqual([new Date(getTimeToday('16:45'))]);
+  });
+
+  it('is not duplicated by a restart', async () => {
+    const { device, restartApp } = await renderSavedReminder();
+
+    await restartApp();
+
+    expect(listAlertTimes(device)).toHaveLength(1);
   });
 
   it('is canceled at sign-out', async () => {

@@ -24,8 +24,9 @@ export function useReminderSync(): void {
   useLayoutEffect(() => assignOwner(email), [assignOwner, email]);
 
   useEffect(() => {
+    // Android removes an app's alarms at a force stop, and nothing restores them before a reboot.
+    void rescheduleReminders();
     if (notifier.requiresExactAlarmAccess) {
-      void rescheduleReminders();
       return lifecycle.subscribeToForeground(() => void rescheduleReminders());
     }
   }, [lifecycle, notifier, rescheduleReminders]);
