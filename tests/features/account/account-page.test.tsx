@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { Palettes } from '@/constants/design';
 import { TEST_EMAIL } from '@dev/test-login';
 import { deleteAccount, signOut } from '@tests/features/account/account-steps';
-import { renderApp } from '@tests/support/render-app';
+import { advanceTime, renderApp } from '@tests/support/render-app';
 import {
   countRequests,
   openTab,
@@ -98,6 +98,16 @@ describe('signing out', () => {
     const { user, api } = await renderApp();
 
     await signOut(user);
+
+    expect(api.accountsByToken.size).toBe(0);
+  });
+
+  it('revokes the token once the connection returns', async () => {
+    const { user, api, device } = await renderApp({ device: { isOnline: false } });
+    await signOut(user);
+
+    await setOnline(device, true);
+    await advanceTime(30_000);
 
     expect(api.accountsByToken.size).toBe(0);
   });

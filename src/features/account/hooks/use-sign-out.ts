@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { revokeSession } from '@/api/endpoints';
+import { isConnectionError } from '@/api/errors';
 import { useApi } from '@/api/use-api';
 import { useSessionStore } from '@/features/auth/session-store';
 import { useReminderActions } from '@/features/reminder/hooks/use-reminder-actions';
@@ -12,6 +13,11 @@ export function useSignOut(): () => void {
   const reminderStore = useReminderStore();
   const { cancelAllReminders } = useReminderActions();
   const endSession = useSessionStore((state) => state.endSession);
+  // The token is no longer stored, so the retries end when the app is closed.
+  const { mutate: revokeToken } = useMutation({
+    mutationFn: () => revokeSession(api),
+    retry: (_, error) => isConnectionError(error),
+  });
 
   // The phone signs out first, so that it works offline. A failure of the requests is not shown.
   return useMutation({
@@ -19,7 +25,7 @@ export function useSignOut(): () => void {
       cancelAllReminders();
       await endSession('signed_out');
       await syncReminders(api, reminderStore);
-      await revokeSession(api);
+      revokeToken();
     },
   }).mutate;
 }
