@@ -8,12 +8,15 @@ import { getPermissionStatus, getPromptResult } from './permission';
 const POSITION_TIMEOUT_MS = 2000;
 const ADDRESS_TIMEOUT_MS = 1000;
 
+// With only approximate location allowed, a fix is kilometres from the car.
+const MAX_FIX_ERROR_METERS = 200;
+
 // A fix this recent and accurate is used without waiting for a new one.
 const RECENT_FIX_LIMITS: Location.LocationLastKnownOptions = { maxAge: 5000, requiredAccuracy: 30 };
 // An older fix could be from the drive, and would lead the user to the wrong street.
 const FALLBACK_FIX_LIMITS: Location.LocationLastKnownOptions = {
   maxAge: 30_000,
-  requiredAccuracy: 100,
+  requiredAccuracy: MAX_FIX_ERROR_METERS,
 };
 
 const FIX_OPTIONS: Location.LocationOptions = {
@@ -39,6 +42,15 @@ function getLastKnownFix(
   return Location.getLastKnownPositionAsync(limits).catch(() => null);
 }
 
+async function getNewFix(): Promise<Location.LocationObject | null> {
+  const fix = await awaitOptionalResult(
+    Location.getCurrentPositionAsync(FIX_OPTIONS),
+    POSITION_TIMEOUT_MS,
+  );
+  const errorMeters = fix?.coords.accuracy ?? Infinity;
+  return errorMeters <= MAX_FIX_ERROR_METERS ? fix : null;
+}
+
 function getCoordinates({ coords }: Location.LocationObject): Coordinates {
   return { latitude: coords.latitude, longitude: coords.longitude };
 }
@@ -59,10 +71,7 @@ export const location: LocationService = {
   getPosition: async () => {
     const fix =
       (await getLastKnownFix(RECENT_FIX_LIMITS)) ??
-      (await awaitOptionalResult(
-        Location.getCurrentPositionAsync(FIX_OPTIONS),
-        POSITION_TIMEOUT_MS,
-      )) ??
+      (await getNewFix()) ??
       (await getLastKnownFix(FALLBACK_FIX_LIMITS));
     return fix && getCoordinates(fix);
   },

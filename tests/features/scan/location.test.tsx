@@ -53,6 +53,14 @@ it('gives a verdict but saves no spot when location is denied', async () => {
   expect(await screen.findByText('No saved spot')).toBeOnTheScreen();
 });
 
+it('says on the verdict that a scan without a GPS fix saved no spot', async () => {
+  const { user } = await renderApp({ device: { position: null } });
+
+  await pressButton(user, 'Scan sign');
+
+  expect(await screen.findByText('Spot not saved')).toBeOnTheScreen();
+});
+
 it('uploads the coordinates and the address', async () => {
   const { user, account } = await renderApp({
     device: { position: { latitude: 40.5, longitude: -73.5 }, address: '7 Mill Lane' },

@@ -68,6 +68,16 @@ describe('getPosition', () => {
     expect(await awaitAfterTimeouts(location.getPosition())).toBeNull();
   });
 
+  test('ignores the fix of an approximate location permission', async () => {
+    setLastFixAge(600_000);
+    locationMock.getCurrentPositionAsync.mockResolvedValue({
+      ...FIX,
+      coords: { ...FIX.coords, accuracy: 2000 },
+    });
+
+    expect(await location.getPosition()).toBeNull();
+  });
+
   test('returns null without permission', async () => {
     locationMock.getLastKnownPositionAsync.mockRejectedValue(new Error('Not authorized'));
     locationMock.getCurrentPositionAsync.mockRejectedValue(new Error('Not authorized'));

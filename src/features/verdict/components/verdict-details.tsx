@@ -68,6 +68,14 @@ export function VerdictDetails({
         </FadeInView>
       )}
       <ReminderRow isReadOnly={isReadOnly} now={now} scanId={scan.id} side={side} />
+      {!isReadOnly && scan.lat === null && (
+        <Banner
+          icon="location"
+          message="Find Car needs your precise location."
+          title="Spot not saved"
+          tone="neutral"
+        />
+      )}
       <FadeInView index={1}>
         <Section title="On this pole · tap to zoom">
           <RuleList now={now} scan={scan} />
