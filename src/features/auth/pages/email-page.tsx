@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import * as z from 'zod/mini';
 
 import { requestCode } from '@/api/endpoints';
 import { useApi } from '@/api/use-api';
@@ -18,7 +17,7 @@ import { type SessionEndReason, useSessionStore } from '@/features/auth/session-
 import type { SignInScreenProps } from '@/navigation/routes';
 
 // The permissive pattern only catches typing mistakes; the server decides what is deliverable.
-const emailSchema = z.email({ pattern: z.regexes.unicodeEmail });
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 const HEADINGS: Record<SessionEndReason, { title: string; description: string }> = {
   signed_out: {
@@ -48,7 +47,7 @@ export function EmailPage({ navigation }: SignInScreenProps<'Email'>): ReactElem
 
   function submitEmail(): void {
     const email = emailText.trim().toLowerCase();
-    if (!emailSchema.safeParse(email).success) {
+    if (!EMAIL_PATTERN.test(email)) {
       setErrorMessage(INVALID_EMAIL_MESSAGE);
     } else if (!codeRequest.isPending) {
       setErrorMessage(null);
