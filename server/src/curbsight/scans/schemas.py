@@ -101,6 +101,7 @@ class ScanSummary(CamelModel):
     lng: float | None
     address: str | None
     verdict: Verdict | None = Field(description="The stricter side's. Null unless done.")
+    headline_side: Side | None = Field(description="The side of the pole that gives `verdict`.")
     park_until: datetime | None
     move_reason: MoveReason | None
     confidence: float
@@ -113,7 +114,6 @@ class ScanSummary(CamelModel):
 class ScanDetail(ScanSummary):
     allowed_from: datetime | None
     extended_park_until: datetime | None
-    headline_side: Side | None = Field(description="The entry of `sides` that gives `verdict`.")
     sides: list[ScanSide] = Field(
         description="One entry for both sides if they agree; otherwise one per signed side."
     )

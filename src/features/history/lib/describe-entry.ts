@@ -8,12 +8,14 @@ import {
 } from '@/features/history/lib/history-sections';
 import { UPLOAD_FAILURES } from '@/features/scan/lib/upload-failure';
 import type { PendingScan } from '@/features/scan/pending-scan-store';
+import { getUncertainTone } from '@/features/verdict/lib/verdict-summary';
 import { formatLocation } from '@/lib/location';
+import { describeSide } from '@/lib/sides';
 import { formatTime, formatTimeAndDay } from '@/lib/time';
 
 interface StatusText {
   badge: BadgeProps;
-  note?: string;
+  notes?: (string | null)[];
 }
 
 interface EntryText {
@@ -24,7 +26,9 @@ interface EntryText {
 
 export function describeEntry(entry: HistoryEntry, now: Date, uses24HourClock: boolean): EntryText {
   const metadata = getMetadata(entry);
-  const { badge, note } = isPendingScan(entry) ? describePendingScan(entry) : describeScan(entry);
+  const { badge, notes = [] } = isPendingScan(entry)
+    ? describePendingScan(entry)
+    : describeScan(entry);
   // Only the section of pending scans has no day in its title.
   const time = isPendingScan(entry)
     ? formatTimeAndDay(metadata.takenAt, now, uses24HourClock)
@@ -32,7 +36,7 @@ export function describeEntry(entry: HistoryEntry, now: Date, uses24HourClock: b
   return {
     badge,
     title: formatLocation(metadata) ?? 'No location',
-    subtitle: note ? `${time} · ${note}` : time,
+    subtitle: [time, ...notes].filter(Boolean).join(' · '),
   };
 }
 
@@ -40,14 +44,18 @@ function describePendingScan({ status }: PendingScan): StatusText {
   if (status === 'sending') {
     return { badge: { label: 'SENDING', tone: 'accent' } };
   }
-  return { badge: { label: 'PENDING', tone: 'accent' }, note: UPLOAD_FAILURES[status].summary };
+  return { badge: { label: 'PENDING', tone: 'accent' }, notes: [UPLOAD_FAILURES[status].summary] };
 }
 
-function describeScan({ status, verdict, isLowConfidence }: ScanSummary): StatusText {
+function describeScan({ status, verdict, headlineSide, isLowConfidence }: ScanSummary): StatusText {
   if (verdict !== null) {
-    return { badge: VERDICT_BADGES[verdict], note: isLowConfidence ? 'Sign unclear' : undefined };
+    const badge = VERDICT_BADGES[verdict];
+    const side = headlineSide && describeSide(headlineSide);
+    return isLowConfidence
+      ? { badge: { ...badge, tone: getUncertainTone(badge.tone) }, notes: [side, 'Sign unclear'] }
+      : { badge, notes: [side] };
   }
   return status === 'analyzing'
     ? { badge: { label: 'READING', tone: 'accent' } }
-    : { badge: { label: 'NOT READ', tone: 'neutral' }, note: 'Didn’t use a scan' };
+    : { badge: { label: 'NOT READ', tone: 'neutral' }, notes: ['Didn’t use a scan'] };
 }

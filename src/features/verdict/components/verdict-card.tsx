@@ -6,6 +6,7 @@ import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
 import { type ColorName, Radius, Spacing } from '@/constants/design';
 import {
+  getUncertainTone,
   STATUS_BADGES,
   type VerdictStatus,
   type VerdictSummary,
@@ -45,7 +46,7 @@ export function VerdictCard({ summary, side, isLowConfidence }: VerdictCardProps
   // A solid green or amber card reads as permission at a glance, so a doubtful one is outlined.
   const { icon, fill } = isPermissive && isLowConfidence ? UNCERTAIN_STYLE : STATUS_STYLES[status];
   const textColor = fill ? 'onStatusFill' : 'text';
-  const labelColor = fill ? 'onStatusFill' : tone;
+  const labelColor = fill ? 'onStatusFill' : getUncertainTone(tone);
   const cardColors = {
     backgroundColor: colors[fill ?? 'card'],
     borderColor: colors[fill ?? 'borderStrong'],

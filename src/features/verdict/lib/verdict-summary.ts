@@ -1,5 +1,6 @@
 import type { ScanDetail, ScanSide, Side, Verdict } from '@/api/types';
 import type { BadgeProps } from '@/components/badge';
+import type { Tone } from '@/constants/design';
 import { VERDICT_BADGES } from '@/constants/verdicts';
 import { getHorizon, hasStayExpired, isRecentScan } from '@/features/verdict/lib/scan-age';
 import {
@@ -19,6 +20,11 @@ export const STATUS_BADGES: Record<VerdictStatus, BadgeProps> = {
   expired: { label: 'EXPIRED', tone: 'danger' },
   unsigned: { label: 'UNKNOWN', tone: 'neutral' },
 };
+
+/** Returns the tone of a low-confidence verdict, which is never green. */
+export function getUncertainTone(tone: Tone): Tone {
+  return tone === 'success' ? 'warning' : tone;
+}
 
 /** `headline` and `suffix` form one sentence. `details` are separate lines. */
 interface Wording {
@@ -43,8 +49,8 @@ export function summarizeVerdict(
   if (sideVerdict === null) {
     return {
       status: 'unsigned',
-      headline: 'No sign here for this side',
-      suffix: '— check the next pole',
+      headline: 'No sign here',
+      suffix: 'for this side — check the next pole',
       details: [],
     };
   }
