@@ -13,6 +13,12 @@ it('dates a spot from another day', () => {
   expect(describeParkedTime(getCannedTime(9, -1), now, true)).toBe('Parked at 09:00 yesterday');
 });
 
+it('counts the time parked in clock minutes', () => {
+  expect(describeParkedTime('2027-01-12T14:42:30-05:00', now, true)).toBe(
+    'Parked at 14:42 · 18 min ago',
+  );
+});
+
 it.each([
   [10, '1 min'],
   [320, '4 min'],

@@ -25,7 +25,7 @@ export interface SpotMetric {
 /** "Parked at 15:00 · 18 min ago" or "Parked at 15:00 yesterday". */
 export function describeParkedTime(parkedAt: string, now: Date, uses24HourClock: boolean): string {
   const text = `Parked at ${formatTimeAndDay(parkedAt, now, uses24HourClock)}`;
-  const minutes = moment(now).diff(parkedAt, 'minutes');
+  const minutes = moment(now).diff(moment(parkedAt).startOf('minute'), 'minutes');
   const isToday = formatRelativeDay(parkedAt, now) === null;
   return isToday && minutes > 0 ? `${text} · ${formatMinutes(minutes)} ago` : text;
 }

@@ -10,6 +10,8 @@ export function isCarFinderLocked({ carFinder }: UserProfile, now: Date): boolea
 }
 
 export function formatTrialTimeLeft(trialEndsAt: string, now: Date): string {
-  const dayCount = Math.ceil(moment.utc(trialEndsAt).diff(now, 'days', true));
+  // Whole hours, because `now` can lag the server's clock and would then add a day.
+  const hourCount = moment(trialEndsAt).diff(now, 'hours');
+  const dayCount = Math.ceil(moment.duration(hourCount, 'hours').asDays());
   return dayCount > 1 ? `Trial: ${dayCount} days left` : 'Trial: last day';
 }
