@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { ScanDetail, Side } from '@/api/types';
+import type { ScanSummary, Side } from '@/api/types';
 import { definePersistedStore } from '@/lib/persisted-store';
 
 const MAX_CHOICE_COUNT = 100;
@@ -26,7 +26,7 @@ const [SideProvider, useSideStore] = definePersistedStore<SideState>(
 export { SideProvider };
 
 /** Returns the side on which the user said that the car is, or else the stricter side. */
-export function useChosenSide(scan: ScanDetail): Side {
+export function useChosenSide(scan: ScanSummary): Side {
   const chosenSide = useStore(
     useSideStore(),
     ({ choices }) => choices.find((choice) => choice.scanId === scan.id)?.side,

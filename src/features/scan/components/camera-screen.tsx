@@ -7,6 +7,7 @@ import { Disclaimer } from '@/components/disclaimer';
 import { Icon } from '@/components/icon';
 import { MAX_FIXED_FONT_SCALE, Palettes, Spacing } from '@/constants/design';
 import { CameraToggle } from '@/features/scan/components/camera-toggle';
+import { LastScanPill } from '@/features/scan/components/last-scan-pill';
 import { PendingPill } from '@/features/scan/components/pending-pill';
 import { QuotaPill } from '@/features/scan/components/quota-pill';
 import { ReminderCountdown } from '@/features/scan/components/reminder-countdown';
@@ -51,6 +52,7 @@ export function CameraScreen({ onError }: { onError: (error: Error) => void }): 
         <PendingPill />
       </View>
       <ReminderCountdown />
+      <LastScanPill />
     </>
   );
 
