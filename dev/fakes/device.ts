@@ -19,6 +19,7 @@ export interface FakeNotification {
 export type OpenedLink =
   | { target: 'appSettings' | 'exactAlarmSettings' }
   | { target: 'storeSubscriptions'; store: Purchase['store'] }
+  | { target: 'webPage'; url: string }
   | { target: 'walkingDirections'; destination: Coordinates };
 
 export type PermissionKey = 'cameraPermission' | 'locationPermission' | 'notificationPermission';

@@ -12,6 +12,7 @@ export function createFakeLinks(device: FakeDevice): Links {
     openAppSettings: () => recordOpenedLink(device, { target: 'appSettings' }),
     openStoreSubscriptions: (store) =>
       recordOpenedLink(device, { target: 'storeSubscriptions', store }),
+    openWebPage: (url) => recordOpenedLink(device, { target: 'webPage', url }),
     openWalkingDirections: (destination) =>
       recordOpenedLink(device, { target: 'walkingDirections', destination }),
   };

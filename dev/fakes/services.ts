@@ -29,6 +29,7 @@ export function createFakeServices(device: FakeDevice, transport: ApiTransport):
       playFeedback: (feedback) =>
         device.setState(({ playedHaptics }) => ({ playedHaptics: [...playedHaptics, feedback] })),
     },
+    legalUrls: {},
     lifecycle: {
       subscribeToForeground: (listener) =>
         device.subscribe((state, previousState) => {

@@ -18,6 +18,7 @@ import type {
   Clock,
   CrashReporter,
   Haptics,
+  LegalUrls,
   Lifecycle,
   Links,
   Locale,
@@ -32,6 +33,7 @@ export interface Services {
   clock: Clock;
   crashReporter: CrashReporter;
   haptics: Haptics;
+  legalUrls: LegalUrls;
   lifecycle: Lifecycle;
   links: Links;
   locale: Locale;

@@ -29,6 +29,13 @@ export interface Links {
   openAppSettings(): Promise<void>;
   openWalkingDirections(destination: Coordinates): Promise<void>;
   openStoreSubscriptions(store: Purchase['store']): Promise<void>;
+  openWebPage(url: string): Promise<void>;
+}
+
+/** From the build settings. An address that is not set is undefined or empty. */
+export interface LegalUrls {
+  terms?: string;
+  privacy?: string;
 }
 
 export type HapticFeedback = 'impact' | 'success' | 'warning' | 'error';

@@ -8,6 +8,7 @@ const LINK_LABELS: Record<OpenedLink['target'], string> = {
   exactAlarmSettings: 'the exact alarm setting',
   storeSubscriptions: 'the store’s subscription page',
   walkingDirections: 'walking directions',
+  webPage: 'a web page',
 };
 
 export function ActivityLog({ device }: { device: FakeDevice }): ReactElement {

@@ -28,6 +28,10 @@ export function createDeviceServices(apiUrl: string): Services {
     camera,
     clock: { getNow: () => new Date() },
     haptics,
+    legalUrls: {
+      terms: process.env.EXPO_PUBLIC_TERMS_URL,
+      privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,
+    },
     lifecycle: createLifecycle(),
     links,
     locale,

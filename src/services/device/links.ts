@@ -15,6 +15,7 @@ async function openUrl(url: string): Promise<void> {
 export const links: Links = {
   openAppSettings: () => Linking.openSettings(),
   openStoreSubscriptions: (store) => openUrl(SUBSCRIPTIONS_URLS[store]),
+  openWebPage: openUrl,
   openWalkingDirections: ({ latitude, longitude }) => {
     const destination = `${latitude},${longitude}`;
     return openUrl(

@@ -53,6 +53,31 @@ describe('offer', () => {
   });
 });
 
+describe('legal links', () => {
+  const legalUrls = { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' };
+
+  it.each([
+    ['Terms of Use', legalUrls.terms],
+    ['Privacy Policy', legalUrls.privacy],
+  ])('opens the %s at its configured address', async (name, url) => {
+    const { user, device } = await renderPaywall({
+      arrange: ({ services }) => (services.legalUrls = legalUrls),
+    });
+
+    await user.press(await screen.findByRole('link', { name }));
+
+    expect(device.getState().openedLinks).toEqual([{ target: 'webPage', url }]);
+  });
+
+  it('omits a link whose address is empty', async () => {
+    await renderPaywall({
+      arrange: ({ services }) => (services.legalUrls = { ...legalUrls, terms: '' }),
+    });
+
+    expect(await screen.findByRole('link')).toHaveTextContent('Privacy Policy');
+  });
+});
+
 describe('buying', () => {
   it('subscribes to the selected plan', async () => {
     const { user, account } = await renderPaywall();

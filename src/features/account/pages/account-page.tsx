@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useUser } from '@/api/queries';
 import { ChipGroup, type ChipOption } from '@/components/chip-group';
 import { Disclaimer } from '@/components/disclaimer';
+import { LegalLinks } from '@/components/legal-links';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
@@ -49,6 +50,7 @@ export function AccountPage(): ReactElement {
       <Section title="Manage">
         <AccountActions />
       </Section>
+      <LegalLinks />
       <Disclaimer />
     </Screen>
   );

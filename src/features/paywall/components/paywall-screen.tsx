@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { queryKeys } from '@/api/query-keys';
 import { AppText } from '@/components/app-text';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { LegalLinks } from '@/components/legal-links';
 import { Screen } from '@/components/screen';
 import { Skeleton } from '@/components/skeleton';
 import { TextButton } from '@/components/text-button';
@@ -93,7 +95,10 @@ export function PaywallScreen({ reason, header }: PaywallScreenProps): ReactElem
       <PaymentFailedBanner />
       <PremiumOverview reason={reason} />
       <PlanPicker onSelect={setPlanId} plans={plans} selectedPlanId={plan.id} />
-      <TextButton isDisabled={isBusy} label="Restore purchases" onPress={restorePurchase} />
+      <View>
+        <TextButton isDisabled={isBusy} label="Restore purchases" onPress={restorePurchase} />
+        <LegalLinks />
+      </View>
     </Screen>
   );
 }
