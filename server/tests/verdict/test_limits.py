@@ -1,3 +1,5 @@
+import pytest
+
 from curbsight.signs.rule import RuleKind
 from curbsight.verdict.assessment import MoveReason, Verdict
 from tests.verdict.builders import TUESDAY, WEDNESDAY, build_instant, build_rule, evaluate_headline
@@ -51,6 +53,30 @@ def test_all_day_limit_does_not_restart_at_midnight():
 
     assert headline.park_until == build_instant(WEDNESDAY, 1)
     assert headline.extended_park_until is None
+
+
+@pytest.mark.parametrize(
+    "earlier_rule",
+    [
+        build_rule(RuleKind.METER, 8, 18, max_minutes=120),
+        build_rule(RuleKind.PERMIT, 8, 18, max_minutes=120),
+        build_rule(RuleKind.TIME_LIMIT, 8, 18, max_minutes=90),
+    ],
+)
+def test_limit_counts_the_time_under_an_adjoining_equal_or_shorter_limit(earlier_rule):
+    evening_limit = build_rule(RuleKind.TIME_LIMIT, 18, 22, max_minutes=120)
+
+    headline = evaluate_headline([earlier_rule, evening_limit], build_instant(TUESDAY, 17))
+
+    assert (headline.extended_park_until or headline.park_until) == build_instant(TUESDAY, 19)
+
+
+def test_shorter_limit_counts_from_the_start_of_its_own_window():
+    evening_limit = build_rule(RuleKind.TIME_LIMIT, 18, 22, max_minutes=30)
+
+    headline = evaluate_headline([TWO_HOUR_LIMIT, evening_limit], build_instant(TUESDAY, 17))
+
+    assert headline.park_until == build_instant(TUESDAY, 18, 30)
 
 
 def test_active_meter_requires_payment():

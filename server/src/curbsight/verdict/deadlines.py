@@ -42,19 +42,30 @@ def find_prohibition_end(
     return None
 
 
-def _list_violations(constraints: Iterable[Constraint], timeline: Timeline) -> Iterator[Deadline]:
+def _list_violations(constraints: Sequence[Constraint], timeline: Timeline) -> Iterator[Deadline]:
     for constraint in constraints:
         window = constraint.window
-        if window.end <= timeline.taken_at:
-            continue
-        stay_start = max(window.start, timeline.taken_at)
-        if constraint.prohibition:
-            yield Deadline(stay_start, constraint.prohibition)
+        if constraint.prohibition and window.end > timeline.taken_at:
+            yield Deadline(max(window.start, timeline.taken_at), constraint.prohibition)
         # The driver can pay a running meter now, but is away when the next one starts.
         if constraint.is_paid and window.start > timeline.taken_at:
             yield Deadline(window.start, MoveReason.METER_STARTS)
-        if constraint.max_minutes is not None:
-            limit_end = stay_start + constraint.max_minutes * MINUTE
+    yield from _list_limit_violations(constraints, timeline)
+
+
+def _list_limit_violations(
+    constraints: Sequence[Constraint], timeline: Timeline
+) -> Iterator[Deadline]:
+    """A limit counts continuous time under equal or shorter limits, of any kind."""
+    limits = {constraint.max_minutes for constraint in constraints if constraint.max_minutes}
+    for max_minutes in limits:
+        windows = merge_intervals(
+            constraint.window
+            for constraint in constraints
+            if constraint.max_minutes and constraint.max_minutes <= max_minutes
+        )
+        for window in windows:
+            limit_end = max(window.start, timeline.taken_at) + max_minutes * MINUTE
             if limit_end in window:
                 yield Deadline(limit_end, MoveReason.TIME_LIMIT)
 
