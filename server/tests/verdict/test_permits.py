@@ -55,3 +55,10 @@ def test_zone_matches_as_users_type_it(typed_zone):
     rule = build_rule(RuleKind.PERMIT, permit_zones=("A", "B2"))
 
     assert list_exempting_zones(rule, [typed_zone]) == ["B2"]
+
+
+@pytest.mark.parametrize("typed_zone", ["1 2", "1/2", "1-2", "A & B", "A B"])
+def test_separate_names_do_not_match_their_concatenation(typed_zone):
+    rule = build_rule(RuleKind.PERMIT, permit_zones=("12", "AB"))
+
+    assert list_exempting_zones(rule, [typed_zone]) == []

@@ -15,7 +15,7 @@ def list_exempting_zones(rule: Rule, permit_zones: Collection[str]) -> list[str]
     return [zone for zone in rule.permit_zones if _normalize_zone(zone) in user_zones]
 
 
-def _normalize_zone(zone: str) -> str:
-    words = re.findall(r"\w+", zone.upper())
-    name_words = [word for word in words if word not in LABEL_WORDS]
-    return "".join(name_words or words)
+def _normalize_zone(zone: str) -> tuple[str, ...]:
+    """Return the runs of letters and of digits, so that B-2 equals B2 but 1-2 does not equal 12."""
+    tokens = tuple(re.findall(r"\d+|[^\W\d]+", zone.upper()))
+    return tuple(token for token in tokens if token not in LABEL_WORDS) or tokens
