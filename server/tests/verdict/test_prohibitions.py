@@ -13,7 +13,7 @@ from tests.verdict.builders import (
 )
 
 STREET_CLEANING = build_rule(RuleKind.STREET_CLEANING, 8, 10, days=(TUESDAY,))
-OVERNIGHT_BAN = build_rule(RuleKind.NO_PARKING, 22, 6, days=WEEKDAYS)
+OVERNIGHT_RULE = build_rule(RuleKind.NO_PARKING, 22, 6, days=WEEKDAYS)
 
 
 @pytest.mark.parametrize(
@@ -74,11 +74,11 @@ def test_weekly_prohibition_that_just_ended_gives_a_deadline_next_week():
 
 
 def test_overnight_window_continues_into_an_unlisted_day():
-    assert evaluate_headline([OVERNIGHT_BAN], build_instant(SATURDAY, 1)).verdict is Verdict.NO
+    assert evaluate_headline([OVERNIGHT_RULE], build_instant(SATURDAY, 1)).verdict is Verdict.NO
 
 
 def test_overnight_window_does_not_start_on_an_unlisted_day():
-    assert evaluate_headline([OVERNIGHT_BAN], build_instant(MONDAY, 1)).verdict is Verdict.YES
+    assert evaluate_headline([OVERNIGHT_RULE], build_instant(MONDAY, 1)).verdict is Verdict.YES
 
 
 def test_conditional_prohibition_gives_yes_limited_with_its_condition():

@@ -4,14 +4,14 @@ from curbsight.verdict.evaluation import evaluate_rules
 from tests.verdict.builders import NEW_YORK, TUESDAY, build_instant, build_rule, evaluate_headline
 
 TAKEN_AT = build_instant(TUESDAY, 15)
-EVENING_BAN = build_rule(RuleKind.NO_PARKING, 16, 18)
+EVENING_PROHIBITION = build_rule(RuleKind.NO_PARKING, 16, 18)
 
 
 def test_schedule_gives_the_strictest_restriction_at_each_time():
     rules = [
         build_rule(RuleKind.TIME_LIMIT, 8, 18, max_minutes=120),
         build_rule(RuleKind.METER, 12, 17),
-        EVENING_BAN,
+        EVENING_PROHIBITION,
     ]
 
     schedule = evaluate_headline(rules, TAKEN_AT).schedule
@@ -38,7 +38,7 @@ def test_schedule_covers_seven_days_split_at_midnight():
 
 
 def test_inactive_rule_reports_its_next_start():
-    [status] = evaluate_rules([EVENING_BAN], TAKEN_AT, NEW_YORK).rule_statuses
+    [status] = evaluate_rules([EVENING_PROHIBITION], TAKEN_AT, NEW_YORK).rule_statuses
 
     assert status == RuleStatus(
         is_active=False, next_start=build_instant(TUESDAY, 16), is_exempt=False

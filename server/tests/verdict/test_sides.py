@@ -1,3 +1,5 @@
+import pytest
+
 from curbsight.signs.rule import RuleKind, Side
 from curbsight.verdict.assessment import Verdict
 from curbsight.verdict.evaluation import evaluate_rules
@@ -26,6 +28,22 @@ def test_headline_of_equal_verdicts_has_the_earlier_deadline():
     left_two_hours = build_rule(RuleKind.TIME_LIMIT, side=Side.LEFT, max_minutes=120)
 
     assert evaluate_at_noon(left_two_hours, RIGHT_ONE_HOUR).headline.side is Side.RIGHT
+
+
+def test_headline_of_equal_deadlines_has_the_earlier_violation():
+    left_meter = build_rule(RuleKind.METER, 9, 13, side=Side.LEFT)
+
+    assert evaluate_at_noon(left_meter, RIGHT_ONE_HOUR).headline.side is Side.RIGHT
+
+
+@pytest.mark.parametrize("right_hours", [(9, 18), (0, 24)])
+def test_headline_of_two_prohibited_sides_has_the_longer_prohibition(right_hours):
+    assessment = evaluate_at_noon(
+        build_rule(RuleKind.NO_PARKING, 9, 13, side=Side.LEFT),
+        build_rule(RuleKind.NO_PARKING, *right_hours, side=Side.RIGHT),
+    )
+
+    assert assessment.headline.side is Side.RIGHT
 
 
 def test_equal_sides_share_one_verdict():

@@ -1,1 +1,1 @@
-"""Rules and an instant in, a verdict out. No I/O."""
+"""Computes the verdict of a pole's rules at an instant."""

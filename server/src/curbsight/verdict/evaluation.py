@@ -74,6 +74,16 @@ def _merge_equal_sides(sides: Sequence[SideVerdict]) -> tuple[SideVerdict, ...]:
             return tuple(sides)
 
 
-def _get_strictness_key(side_verdict: SideVerdict) -> tuple[int, float]:
-    park_until = side_verdict.park_until
-    return list(Verdict).index(side_verdict.verdict), park_until.timestamp() if park_until else inf
+def _get_strictness_key(side_verdict: SideVerdict) -> tuple[int, float, float, float]:
+    """Sort by verdict, earliest deadline, earliest violation, then longest prohibition."""
+    return (
+        list(Verdict).index(side_verdict.verdict),
+        _get_timestamp(side_verdict.park_until),
+        _get_timestamp(side_verdict.extended_park_until or side_verdict.park_until),
+        -_get_timestamp(side_verdict.allowed_from) if side_verdict.verdict is Verdict.NO else 0,
+    )
+
+
+def _get_timestamp(instant: datetime | None) -> float:
+    """None stands for an instant beyond the horizon."""
+    return instant.timestamp() if instant else inf

@@ -43,11 +43,11 @@ def _get_restriction(
     constraints: Sequence[Constraint], instant: datetime
 ) -> tuple[Restriction, int | None]:
     """Return the strictest restriction at `instant`, and the time limit in minutes."""
-    active = [constraint for constraint in constraints if instant in constraint.window]
-    if not active:
+    active_constraints = [constraint for constraint in constraints if instant in constraint.window]
+    if not active_constraints:
         return Restriction.FREE, None
-    if any(constraint.prohibition for constraint in active):
+    if any(constraint.prohibition for constraint in active_constraints):
         return Restriction.PROHIBITED, None
-    is_paid = any(constraint.is_paid for constraint in active)
-    limits = [constraint.max_minutes for constraint in active if constraint.max_minutes]
+    is_paid = any(constraint.is_paid for constraint in active_constraints)
+    limits = [constraint.max_minutes for constraint in active_constraints if constraint.max_minutes]
     return Restriction.PAID if is_paid else Restriction.LIMITED, min(limits, default=None)

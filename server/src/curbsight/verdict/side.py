@@ -21,13 +21,15 @@ def evaluate_side(
     side_rules = [rule for rule in statuses if rule.side in (side, Side.BOTH)]
     binding_rules = [rule for rule in side_rules if not statuses[rule].is_exempt]
     constraints = build_constraints(binding_rules, timeline)
-    active = [constraint for constraint in constraints if timeline.taken_at in constraint.window]
+    active_constraints = [
+        constraint for constraint in constraints if timeline.taken_at in constraint.window
+    ]
     conditions = _sort_unique(
         rule.condition
         for rule in binding_rules
         if rule.condition and (statuses[rule].is_active or statuses[rule].next_start)
     )
-    verdict = _decide_verdict(active, conditions)
+    verdict = _decide_verdict(active_constraints, conditions)
     deadline = find_deadline(constraints, timeline)
     violation = find_first_violation(constraints, timeline)
     extension = violation if violation != deadline else None
@@ -42,7 +44,8 @@ def evaluate_side(
             find_prohibition_end(constraints, deadline.instant, timeline) if deadline else None
         ),
         is_payment_required=(
-            verdict is not Verdict.NO and any(constraint.is_paid for constraint in active)
+            verdict is not Verdict.NO
+            and any(constraint.is_paid for constraint in active_constraints)
         ),
         required_permit_zones=_sort_unique(
             zone
@@ -58,10 +61,10 @@ def evaluate_side(
     )
 
 
-def _decide_verdict(active: Sequence[Constraint], conditions: Sequence[str]) -> Verdict:
-    if any(constraint.prohibition for constraint in active):
+def _decide_verdict(active_constraints: Sequence[Constraint], conditions: Sequence[str]) -> Verdict:
+    if any(constraint.prohibition for constraint in active_constraints):
         return Verdict.NO
-    return Verdict.YES_LIMITED if active or conditions else Verdict.YES
+    return Verdict.YES_LIMITED if active_constraints or conditions else Verdict.YES
 
 
 def _sort_unique(values: Iterable[str]) -> tuple[str, ...]:
