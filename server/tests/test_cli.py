@@ -79,3 +79,10 @@ def test_read_text_names_the_line_and_field_of_an_invalid_record(tmp_path, capsy
 
     assert exit_status == 1
     assert "signs.jsonl:2: timezone" in capsys.readouterr().err
+
+
+@pytest.mark.parametrize("taken_at", ["0001-01-01T00:00:00+14:00", "9999-12-31T23:59"])
+def test_read_text_refuses_a_taken_at_at_the_limits_of_the_calendar(taken_at, tmp_path, capsys):
+    main(["read-text", write_records(tmp_path, [TWO_HOUR_RECORD | {"takenAt": taken_at}])])
+
+    assert "signs.jsonl:1: takenAt" in capsys.readouterr().err

@@ -3,13 +3,14 @@
 import argparse
 import sys
 from collections.abc import Iterator, Sequence
-from datetime import UTC, datetime
+from datetime import MAXYEAR, MINYEAR, UTC, datetime
 from pathlib import Path
 from time import perf_counter
 from zoneinfo import ZoneInfo
 
 from pydantic import ConfigDict, Field, ValidationError
 
+from curbsight.clock import get_system_time
 from curbsight.parser.pole import parse_panels
 from curbsight.parser.text import split_panels
 from curbsight.pipeline import SignReader
@@ -21,10 +22,13 @@ from curbsight.verdict.evaluation import evaluate_rules
 from curbsight.vision.photo import InvalidPhotoError, PhotoTooLargeError, decode_photo
 
 DEFAULT_THREAD_COUNT = 2
+# The verdict looks at the days around takenAt, which overflow at the limits of datetime.
+MIN_TAKEN_AT = datetime(MINYEAR + 1, 1, 1, tzinfo=UTC)
+MAX_TAKEN_AT = datetime(MAXYEAR, 1, 1, tzinfo=UTC)
 
 
 class ScanTime(CamelModel):
-    taken_at: datetime = Field(default_factory=lambda: datetime.now(UTC))
+    taken_at: datetime = Field(default_factory=get_system_time, ge=MIN_TAKEN_AT, le=MAX_TAKEN_AT)
     timezone: ZoneInfo = ZoneInfo("UTC")
 
     @property
