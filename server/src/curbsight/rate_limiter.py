@@ -20,11 +20,19 @@ class RateLimiter:
     def count_request(self, rate_limit: str, key: str) -> None:
         """Count one request for `key`; raise RATE_LIMITED if that exceeds `rate_limit`."""
         limit = limits.parse(rate_limit)
-        if self._limiter.hit(limit, key):
-            return
+        if not self._limiter.hit(limit, key):
+            raise self._create_error(limit, key)
+
+    def check_limit(self, rate_limit: str, key: str) -> None:
+        """Raise RATE_LIMITED if `key` has reached `rate_limit`, without counting a request."""
+        limit = limits.parse(rate_limit)
+        if not self._limiter.test(limit, key):
+            raise self._create_error(limit, key)
+
+    def _create_error(self, limit: limits.RateLimitItem, key: str) -> ApiError:
         reset_time = self._limiter.get_window_stats(limit, key).reset_time
         retry_seconds = max(1, math.ceil(reset_time - time.time()))
-        raise ApiError(
+        return ApiError(
             ErrorCode.RATE_LIMITED,
             f"The limit is {limit}. Retry in {retry_seconds} seconds.",
             headers={"Retry-After": str(retry_seconds)},

@@ -11,10 +11,9 @@ from pydantic import SecretStr
 
 from curbsight.auth.mailer import SmtpMailer
 from curbsight.config import SmtpSettings
+from tests.auth.api import EMAIL, request_code, verify_code
 from tests.support.responses import get_error
-from tests.support.servers import LOOPBACK_HOST, find_free_port
-
-EMAIL = "driver@example.org"
+from tests.support.servers import LOOPBACK_HOST, TIMEOUT_SECONDS, find_free_port
 
 
 class RecordingHandler:
@@ -27,13 +26,22 @@ class RecordingHandler:
 
 
 class RejectingHandler:
+    def __init__(self, reply):
+        self._reply = reply
+
     async def handle_RCPT(self, _server, _session, _envelope, address, _options):  # noqa: N802
-        return f"550 No mailbox for {address}"
+        return f"{self._reply}: {address}"
 
 
 @contextmanager
-def run_smtp_server(smtp_settings, handler_class=RecordingHandler, **options):
-    controller = Controller(handler_class(), smtp_settings.host, smtp_settings.port, **options)
+def run_smtp_server(smtp_settings, handler=None, **options):
+    controller = Controller(
+        handler or RecordingHandler(),
+        smtp_settings.host,
+        smtp_settings.port,
+        ready_timeout=TIMEOUT_SECONDS,
+        **options,
+    )
     controller.start()
     try:
         yield controller.handler
@@ -41,8 +49,9 @@ def run_smtp_server(smtp_settings, handler_class=RecordingHandler, **options):
         controller.stop()
 
 
-def request_code(client):
-    return client.post("/auth/code", json={"email": EMAIL})
+def extract_code(envelope):
+    message = message_from_bytes(envelope.content, policy=policy.default)
+    return re.search(r"\d{6}", message.get_content())[0]
 
 
 @pytest.fixture
@@ -68,12 +77,8 @@ def tls_context(tmp_path, monkeypatch):
 def test_code_in_the_delivered_message_signs_in(client, smtp_settings):
     with run_smtp_server(smtp_settings) as handler:
         request_code(client)
-    message = message_from_bytes(handler.envelopes[0].content, policy=policy.default)
-    code = re.search(r"\d{6}", message.get_content())[0]
 
-    response = client.post("/auth/verify", json={"email": EMAIL, "code": code})
-
-    assert response.status_code == 200
+    assert verify_code(client, extract_code(handler.envelopes[0])).status_code == 200
 
 
 def test_message_goes_to_the_requested_address_only(client, smtp_settings):
@@ -81,6 +86,15 @@ def test_message_goes_to_the_requested_address_only(client, smtp_settings):
         request_code(client)
 
     assert [envelope.rcpt_tos for envelope in handler.envelopes] == [[EMAIL]]
+
+
+def test_internationalized_domain_needs_no_smtputf8(client, smtp_settings):
+    with run_smtp_server(smtp_settings, enable_SMTPUTF8=False) as handler:
+        request_code(client, "driver@münchen.example.org")
+
+    assert [envelope.rcpt_tos for envelope in handler.envelopes] == [
+        ["driver@xn--mnchen-3ya.example.org"]
+    ]
 
 
 def test_mailer_logs_in_after_starttls(client, smtp_settings, tls_context):
@@ -118,17 +132,44 @@ def test_starttls_never_falls_back_to_plain_text(client, smtp_settings):
     assert handler.envelopes == []
 
 
-def test_stopped_smtp_server_gives_a_retryable_error(client, smtp_settings):
-    response = request_code(client)
-    with run_smtp_server(smtp_settings):
-        retry_response = request_code(client)
+def test_stopped_smtp_server_gives_a_retryable_error(client):
+    assert get_error(request_code(client)) == (503, "service_unavailable", None)
 
-    assert get_error(response) == (503, "service_unavailable", None)
-    assert retry_response.status_code == 204
+
+def test_undelivered_codes_do_not_count_against_the_address_limit(client, smtp_settings):
+    for _ in range(5):
+        request_code(client)
+
+    with run_smtp_server(smtp_settings):
+        assert request_code(client).status_code == 204
+
+
+def test_undelivered_code_does_not_replace_a_delivered_one(client, smtp_settings):
+    with run_smtp_server(smtp_settings) as handler:
+        request_code(client)
+
+    request_code(client)
+
+    assert verify_code(client, extract_code(handler.envelopes[0])).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_error"),
+    [
+        ("550 5.1.1 Unknown mailbox", (422, "invalid_request", "email")),
+        ("550 5.1.2 Unknown domain", (422, "invalid_request", "email")),
+        ("550 5.7.1 Relaying denied", (503, "service_unavailable", None)),
+    ],
+)
+def test_only_an_unknown_recipient_is_an_invalid_address(
+    client, smtp_settings, reply, expected_error
+):
+    with run_smtp_server(smtp_settings, RejectingHandler(reply)):
+        assert get_error(request_code(client)) == expected_error
 
 
 def test_rejected_recipient_is_logged_without_the_address(client, smtp_settings, caplog):
-    with run_smtp_server(smtp_settings, RejectingHandler):
+    with run_smtp_server(smtp_settings, RejectingHandler("550 5.7.1 Relaying denied")):
         request_code(client)
 
     assert "SMTPRecipientsRefused" in caplog.text

@@ -6,12 +6,15 @@ from email.utils import formatdate, make_msgid
 from typing import Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 
 from curbsight.auth.codes import CODE_LIFETIME
 from curbsight.config import SmtpSettings
-from curbsight.errors import ApiError, ErrorCode
+from curbsight.errors import ApiError, ErrorCode, InvalidFieldError
 
 SMTP_TIMEOUT_SECONDS = 10
+# RFC 3463 status codes: unknown mailbox, unknown domain, invalid address syntax.
+INVALID_RECIPIENT_STATUSES = ("5.1.1", "5.1.2", "5.1.3")
 
 
 class Mailer(Protocol):
@@ -36,15 +39,24 @@ class SmtpMailer:
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except aiosmtplib.SMTPException as error:
+            if _is_invalid_recipient_error(error):
+                raise InvalidFieldError("email", "must be an existing mailbox") from None
             # The message is logged, and the error's own text can quote the recipient.
             message = f"SMTP delivery failed with {type(error).__name__}. Retry the request."
             raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, message) from None
 
 
+def _is_invalid_recipient_error(error: aiosmtplib.SMTPException) -> bool:
+    return isinstance(error, aiosmtplib.SMTPRecipientsRefused) and all(
+        refusal.message.startswith(INVALID_RECIPIENT_STATUSES) for refusal in error.recipients
+    )
+
+
 def _build_message(sender: str, recipient: str, code: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
-    message["To"] = recipient
+    # A relay without SMTPUTF8 accepts an internationalized domain only in its ASCII form.
+    message["To"] = validate_email(recipient, check_deliverability=False).ascii_email or recipient
     message["Subject"] = f"{code} is your Curbsight code"
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
