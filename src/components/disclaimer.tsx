@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { AppText, type AppTextProps } from '@/components/app-text';
+import { AppText } from '@/components/app-text';
+import type { ColorName } from '@/constants/design';
 
-export function Disclaimer(
-  textProps: Pick<AppTextProps, 'color' | 'maxFontSizeMultiplier'>,
-): ReactElement {
+export function Disclaimer({ color = 'neutral' }: { color?: ColorName }): ReactElement {
   return (
-    <AppText align="center" color="neutral" variant="footnote" {...textProps}>
+    <AppText align="center" color={color} variant="footnote">
       For information only. Always check the signs yourself.
     </AppText>
   );

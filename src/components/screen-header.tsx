@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
+import { AppText, FontScaleLimit } from '@/components/app-text';
 import { TextButton, type TextButtonProps } from '@/components/text-button';
-import { MAX_FIXED_FONT_SCALE, Size, Spacing } from '@/constants/design';
+import { Size, Spacing } from '@/constants/design';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -14,24 +14,25 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, isLarge = false, action }: ScreenHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      {title !== undefined && (
-        <AppText
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-          numberOfLines={2}
-          role="heading"
-          style={styles.title}
-          variant={isLarge ? 'headline' : 'title'}
-        >
-          {title}
-        </AppText>
-      )}
-      {action && (
-        <View style={styles.action}>
-          <TextButton {...action} maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} />
-        </View>
-      )}
-    </View>
+    <FontScaleLimit>
+      <View style={styles.header}>
+        {title !== undefined && (
+          <AppText
+            numberOfLines={2}
+            role="heading"
+            style={styles.title}
+            variant={isLarge ? 'headline' : 'title'}
+          >
+            {title}
+          </AppText>
+        )}
+        {action && (
+          <View style={styles.action}>
+            <TextButton {...action} />
+          </View>
+        )}
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FontScaleLimit } from '@/components/app-text';
 import { type Palette, Spacing } from '@/constants/design';
 import { useStyles } from '@/hooks/use-theme';
 
@@ -46,7 +47,11 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <FontScaleLimit>{footer}</FontScaleLimit>
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

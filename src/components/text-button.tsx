@@ -9,23 +9,12 @@ export interface TextButtonProps {
   label: string;
   onPress: () => void;
   isDisabled?: boolean;
-  maxFontSizeMultiplier?: number;
 }
 
-export function TextButton({
-  label,
-  onPress,
-  isDisabled,
-  maxFontSizeMultiplier,
-}: TextButtonProps): ReactElement {
+export function TextButton({ label, onPress, isDisabled }: TextButtonProps): ReactElement {
   return (
     <PressableScale disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
-      <AppText
-        align="center"
-        color="accent"
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-        variant="button"
-      >
+      <AppText align="center" color="accent" variant="button">
         {label}
       </AppText>
     </PressableScale>

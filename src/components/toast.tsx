@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/app-text';
+import { AppText, FontScaleLimit } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
 import { TextButton, type TextButtonProps } from '@/components/text-button';
 import { Motion, type Palette, Radius, Size, Spacing, type Tone } from '@/constants/design';
@@ -52,7 +52,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <ToastView onDismiss={() => setToast(null)} toast={toast} />}
+      {toast && (
+        <FontScaleLimit>
+          <ToastView onDismiss={() => setToast(null)} toast={toast} />
+        </FontScaleLimit>
+      )}
     </ToastContext>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Spot } from '@/api/types';
+import { FontScaleLimit } from '@/components/app-text';
 import { IconTile } from '@/components/icon-tile';
 import { type Palette, Spacing } from '@/constants/design';
 import { CarMarker } from '@/features/car-finder/components/car-marker';
@@ -53,7 +54,9 @@ export function SpotScreen({ spot }: { spot: Spot }): ReactElement {
         onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
         style={styles.panel}
       >
-        <SpotCard carPosition={carPosition} spot={spot} userPosition={userPosition} />
+        <FontScaleLimit>
+          <SpotCard carPosition={carPosition} spot={spot} userPosition={userPosition} />
+        </FontScaleLimit>
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { AppText } from '@/components/app-text';
+import { AppText, FontScaleLimit } from '@/components/app-text';
 import { MAX_FIXED_FONT_SCALE, Spacing } from '@/constants/design';
 import { useTheme } from '@/hooks/use-theme';
 import { type Deadline, getDeadlineLabel } from '@/lib/deadlines';
@@ -46,7 +46,6 @@ export function CountdownRing({
   const day = formatRelativeDay(deadline.moveBy, now);
   const timeSize =
     baseDiameter * (uses24HourClock ? TIME_SIZE_RATIO_24_HOUR : TIME_SIZE_RATIO_12_HOUR);
-  const textProps = { align: 'center', maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE } as const;
 
   return (
     <View accessible role="timer" style={[styles.ring, { width: diameter }]}>
@@ -62,24 +61,26 @@ export function CountdownRing({
           />
         )}
       </Svg>
-      <AppText {...textProps} color="neutral" variant="eyebrow">
-        {getDeadlineLabel(deadline)}
-      </AppText>
-      <AppText
-        {...textProps}
-        style={{ fontSize: timeSize, lineHeight: timeSize + Spacing.xs }}
-        variant="display"
-      >
-        {formatTime(deadline.moveBy, uses24HourClock)}
-      </AppText>
-      {day && (
-        <AppText {...textProps} variant="label">
-          {day}
+      <FontScaleLimit>
+        <AppText align="center" color="neutral" variant="eyebrow">
+          {getDeadlineLabel(deadline)}
         </AppText>
-      )}
-      <AppText {...textProps} color={isExpired ? 'danger' : 'neutral'} variant="detail">
-        {isExpired ? 'Time is up' : `${formatTimeLeft(deadline.timestamp, now)} left`}
-      </AppText>
+        <AppText
+          align="center"
+          style={{ fontSize: timeSize, lineHeight: timeSize + Spacing.xs }}
+          variant="display"
+        >
+          {formatTime(deadline.moveBy, uses24HourClock)}
+        </AppText>
+        {day && (
+          <AppText align="center" variant="label">
+            {day}
+          </AppText>
+        )}
+        <AppText align="center" color={isExpired ? 'danger' : 'neutral'} variant="detail">
+          {isExpired ? 'Time is up' : `${formatTimeLeft(deadline.timestamp, now)} left`}
+        </AppText>
+      </FontScaleLimit>
     </View>
   );
 }

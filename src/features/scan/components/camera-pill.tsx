@@ -4,14 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
 import { PressableScale } from '@/components/pressable-scale';
-import {
-  type ColorName,
-  MAX_FIXED_FONT_SCALE,
-  type Palette,
-  Radius,
-  Size,
-  Spacing,
-} from '@/constants/design';
+import { type ColorName, type Palette, Radius, Size, Spacing } from '@/constants/design';
 import { useStyles } from '@/hooks/use-theme';
 
 interface CameraPillProps {
@@ -34,7 +27,7 @@ export function CameraPill({
   const content = (
     <>
       {icon && <Icon color={iconColor} name={icon} size={18} />}
-      <AppText maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} style={styles.label} variant="label">
+      <AppText style={styles.label} variant="label">
         {label}
       </AppText>
       {hasChevron && <Icon name="chevron-forward" size={18} />}

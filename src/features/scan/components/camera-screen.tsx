@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Disclaimer } from '@/components/disclaimer';
 import { Icon } from '@/components/icon';
-import { MAX_FIXED_FONT_SCALE, Palettes, Spacing } from '@/constants/design';
+import { Palettes, Spacing } from '@/constants/design';
 import { CameraToggle } from '@/features/scan/components/camera-toggle';
 import { LastScanPill } from '@/features/scan/components/last-scan-pill';
 import { PendingPill } from '@/features/scan/components/pending-pill';
@@ -68,7 +68,7 @@ export function CameraScreen({ onError }: { onError: (error: Error) => void }): 
           <ZoomIcon isZoomedIn={isZoomedIn} />
         </CameraToggle>
       </View>
-      <Disclaimer color="text" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} />
+      <Disclaimer color="text" />
     </>
   );
 

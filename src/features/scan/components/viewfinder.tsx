@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FontScaleLimit } from '@/components/app-text';
 import { type Palette, Radius, Spacing } from '@/constants/design';
 import { useStyles } from '@/hooks/use-theme';
 
@@ -24,7 +25,7 @@ export function Viewfinder({ header, footer }: ViewfinderProps): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   return (
-    <>
+    <FontScaleLimit>
       <View style={[styles.header, { paddingTop: insets.top + Spacing.xs }]}>{header}</View>
       <View style={styles.frameRow}>
         <View style={styles.margin} />
@@ -36,7 +37,7 @@ export function Viewfinder({ header, footer }: ViewfinderProps): ReactElement {
         <View style={styles.margin} />
       </View>
       <View style={styles.footer}>{footer}</View>
-    </>
+    </FontScaleLimit>
   );
 }
 

@@ -2,15 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ScheduleInterval } from '@/api/types';
-import { AppText } from '@/components/app-text';
+import { AppText, FontScaleLimit } from '@/components/app-text';
 import { Card } from '@/components/card';
-import {
-  MAX_FIXED_FONT_SCALE,
-  MAX_FONT_SCALE,
-  type Palette,
-  Size,
-  Spacing,
-} from '@/constants/design';
+import { MAX_FONT_SCALE, type Palette, Size, Spacing } from '@/constants/design';
 import { ScheduleBar } from '@/features/verdict/components/schedule-bar';
 import { listScheduleDays, RESTRICTION_LABELS } from '@/features/verdict/lib/week-schedule';
 import { useStyles } from '@/hooks/use-theme';
@@ -54,16 +48,13 @@ export function WeekGrid({ schedule, now }: WeekGridProps): ReactElement {
         ),
       )}
       <View aria-hidden style={[styles.axis, { marginLeft: labelWidth }]}>
-        {(uses24HourClock ? AXIS_LABELS_24_HOUR : AXIS_LABELS_12_HOUR).map((label, index) => (
-          <AppText
-            color="neutral"
-            key={index}
-            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-            variant="footnote"
-          >
-            {label}
-          </AppText>
-        ))}
+        <FontScaleLimit>
+          {(uses24HourClock ? AXIS_LABELS_24_HOUR : AXIS_LABELS_12_HOUR).map((label, index) => (
+            <AppText color="neutral" key={index} variant="footnote">
+              {label}
+            </AppText>
+          ))}
+        </FontScaleLimit>
       </View>
       <View aria-hidden style={styles.legend}>
         {[...restrictions].map((restriction) => (
