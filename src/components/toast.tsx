@@ -9,7 +9,7 @@ import { TextButton, type TextButtonProps } from '@/components/text-button';
 import { Motion, type Palette, Radius, Size, Spacing, type Tone } from '@/constants/design';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useRequiredContext } from '@/hooks/use-required-context';
-import { useStyles } from '@/hooks/use-theme';
+import { ColorSchemeContext, useStyles, useTheme } from '@/hooks/use-theme';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 10_000;
@@ -38,6 +38,8 @@ export function useShowToast(): ShowToast {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  // The opposite scheme distinguishes a toast from the cards beneath it.
+  const toastScheme = useTheme().scheme === 'dark' ? 'light' : 'dark';
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
@@ -53,9 +55,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <FontScaleLimit>
-          <ToastView onDismiss={() => setToast(null)} toast={toast} />
-        </FontScaleLimit>
+        <ColorSchemeContext value={toastScheme}>
+          <FontScaleLimit>
+            <ToastView onDismiss={() => setToast(null)} toast={toast} />
+          </FontScaleLimit>
+        </ColorSchemeContext>
       )}
     </ToastContext>
   );
