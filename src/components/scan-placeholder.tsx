@@ -1,13 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode } from '@/api/errors';
 import type { ScanDetail } from '@/api/types';
+import { ListSkeleton } from '@/components/list-skeleton';
 import { RequestErrorView } from '@/components/request-error-view';
 import { Skeleton } from '@/components/skeleton';
 import { StateView } from '@/components/state-view';
-import { Radius, Spacing } from '@/constants/design';
+import { Radius } from '@/constants/design';
 
 /** The content of a screen whose scan is loading or failed to load. */
 export function ScanPlaceholder({ query }: { query: UseQueryResult<ScanDetail> }): ReactElement {
@@ -25,13 +25,9 @@ export function ScanPlaceholder({ query }: { query: UseQueryResult<ScanDetail> }
     return <RequestErrorView error={query.error} onRetry={() => void query.refetch()} />;
   }
   return (
-    <View accessible aria-label="Loading" role="progressbar" style={styles.skeletons}>
+    <>
       <Skeleton borderRadius={Radius.hero} height={150} />
-      <Skeleton borderRadius={Radius.card} height={160} />
-    </View>
+      <ListSkeleton rowCount={2} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  skeletons: { gap: Spacing.lg },
-});

@@ -12,7 +12,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 interface SkeletonProps {
   width?: DimensionValue;
-  height: number;
+  height: DimensionValue;
   borderRadius?: number;
 }
 

@@ -130,7 +130,7 @@ describe('loading', () => {
 
     await openTab(user, 'History');
 
-    expect(screen.getByRole('progressbar', { name: 'Loading scans' })).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
   it('recovers from a server error on request', async () => {

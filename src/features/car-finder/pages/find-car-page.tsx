@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListSkeleton } from '@/components/list-skeleton';
 import { RequestErrorView } from '@/components/request-error-view';
 import { Screen } from '@/components/screen';
 import { ScreenHeader } from '@/components/screen-header';
@@ -29,9 +30,12 @@ export function FindCarPage(): ReactElement {
       {data && <NoSpotView />}
       {!data && error && <RequestErrorView error={error} onRetry={() => void refetch()} />}
       {spotQuery.isPending && (
-        <View accessible aria-label="Loading" role="progressbar" style={styles.skeleton}>
-          <Skeleton borderRadius={Radius.card} height={216} />
-        </View>
+        <>
+          <View style={styles.mapSkeleton}>
+            <Skeleton borderRadius={Radius.card} height="100%" />
+          </View>
+          <ListSkeleton rowCount={1} />
+        </>
       )}
     </Screen>
   );
@@ -63,5 +67,5 @@ function NoSpotView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flex: 1, justifyContent: 'flex-end' },
+  mapSkeleton: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { useUser } from '@/api/queries';
 import { Button } from '@/components/button';
 import { ListGroup } from '@/components/list-group';
 import { ListRow } from '@/components/list-row';
-import { HistorySkeleton } from '@/features/history/components/history-skeleton';
+import { ListSkeleton } from '@/components/list-skeleton';
 import { useRootNavigation } from '@/navigation/routes';
 
 export function HistoryFooter({
@@ -18,7 +18,7 @@ export function HistoryFooter({
 
   if (history.hasNextPage) {
     return history.isFetching ? (
-      <HistorySkeleton rowCount={1} />
+      <ListSkeleton rowCount={1} />
     ) : (
       <Button
         label="Load older scans"

@@ -1,9 +1,9 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { ListSkeleton } from '@/components/list-skeleton';
 import { RequestErrorView } from '@/components/request-error-view';
 import { StateView } from '@/components/state-view';
-import { HistorySkeleton } from '@/features/history/components/history-skeleton';
 import { useRootNavigation } from '@/navigation/routes';
 
 /** The error, loading or empty state of a list without rows. */
@@ -14,7 +14,7 @@ export function HistoryPlaceholder({ history }: { history: UseInfiniteQueryResul
     return <RequestErrorView error={history.error} onRetry={() => void history.refetch()} />;
   }
   if (!history.isSuccess || history.hasNextPage) {
-    return <HistorySkeleton rowCount={4} />;
+    return <ListSkeleton rowCount={4} />;
   }
   return (
     <StateView

@@ -6,9 +6,9 @@ import { Skeleton } from '@/components/skeleton';
 import { THUMBNAIL_SIZE } from '@/components/thumbnail';
 import { Radius, Spacing } from '@/constants/design';
 
-export function HistorySkeleton({ rowCount }: { rowCount: number }): ReactElement {
+export function ListSkeleton({ rowCount }: { rowCount: number }): ReactElement {
   return (
-    <View accessible aria-label="Loading scans" role="progressbar">
+    <View accessible aria-label="Loading" role="progressbar">
       <ListGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
