@@ -1,15 +1,16 @@
+import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Spot } from '@/api/types';
 import { FontScaleLimit } from '@/components/app-text';
-import { IconTile } from '@/components/icon-tile';
 import { type Palette, Spacing } from '@/constants/design';
 import { CarMarker } from '@/features/car-finder/components/car-marker';
 import { FindCarHeader } from '@/features/car-finder/components/find-car-header';
 import { SpotCard } from '@/features/car-finder/components/spot-card';
 import { useUserPosition } from '@/features/car-finder/hooks/use-user-position';
+import { useScanImage } from '@/hooks/use-scan-image';
 import { useStyles, useTheme } from '@/hooks/use-theme';
 import { applyOpacity } from '@/lib/color';
 import { useServices } from '@/services';
@@ -23,13 +24,14 @@ export function SpotScreen({ spot }: { spot: Spot }): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const userPosition = useUserPosition();
+  const photo = useScanImage(spot.scanId, 'photo');
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const carPosition = { latitude: spot.lat, longitude: spot.lng };
 
   return (
     <View style={styles.screen}>
-      {MapView && (
+      {MapView ? (
         <MapView
           colorScheme={scheme}
           padding={{ top: headerHeight, bottom: panelHeight }}
@@ -38,6 +40,12 @@ export function SpotScreen({ spot }: { spot: Spot }): ReactElement {
           style={StyleSheet.absoluteFill}
           userPosition={userPosition}
         />
+      ) : (
+        <Image
+          accessibilityLabel="Your photo of the spot"
+          source={photo}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <View
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
@@ -45,11 +53,6 @@ export function SpotScreen({ spot }: { spot: Spot }): ReactElement {
       >
         <FindCarHeader />
       </View>
-      {!MapView && (
-        <View style={styles.mapPlaceholder}>
-          <IconTile isLarge name="car" />
-        </View>
-      )}
       <View
         onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
         style={styles.panel}
@@ -66,6 +69,5 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.background },
     header: { backgroundColor: applyOpacity(colors.background, HEADER_OPACITY) },
-    mapPlaceholder: { alignItems: 'center' },
     panel: { flexShrink: 1, padding: Spacing.md, paddingTop: 0 },
   });
