@@ -190,6 +190,15 @@ describe('a saved reminder', () => {
     expect(listAlertTimes(device)).toEqual([]);
   });
 
+  it('cannot be canceled after its deadline', async () => {
+    const { user, device } = await renderSavedReminder();
+    await pressButton(user, 'Edit reminder');
+
+    await setClock(device, getTimeToday('17:00'));
+
+    expect(screen.queryByRole('button', { name: 'Cancel reminder' })).toBeNull();
+  });
+
   it.each([
     ['Cancel the other reminder', ['15:45']],
     ['Keep all reminders', ['16:45', '15:45']],

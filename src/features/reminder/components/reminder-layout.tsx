@@ -7,6 +7,8 @@ import { TextButton } from '@/components/text-button';
 import { useShowToast } from '@/components/toast';
 import { useReminderActions } from '@/features/reminder/hooks/use-reminder-actions';
 import { useInitialReminder } from '@/features/reminder/reminder-store';
+import { useNow } from '@/hooks/use-now';
+import { hasPassed } from '@/lib/time';
 import { useRootNavigation } from '@/navigation/routes';
 
 interface ReminderLayoutProps {
@@ -15,11 +17,13 @@ interface ReminderLayoutProps {
   children: ReactNode;
 }
 
-/** The frame of every state of the Reminder screen, so that a reminder can always be canceled. */
+/** The frame of every state of the Reminder screen, so that each can cancel the reminder. */
 export function ReminderLayout({ scanId, action, children }: ReminderLayoutProps): ReactElement {
   const navigation = useRootNavigation();
   const showToast = useShowToast();
   const reminder = useInitialReminder(scanId);
+  const now = useNow();
+  const canCancel = reminder !== undefined && !hasPassed(reminder.deadline.timestamp, now);
   const { cancelReminder } = useReminderActions();
 
   function handleCancel(): void {
@@ -33,7 +37,7 @@ export function ReminderLayout({ scanId, action, children }: ReminderLayoutProps
       footer={
         <>
           {action && <Button {...action} />}
-          {reminder && <TextButton label="Cancel reminder" onPress={handleCancel} />}
+          {canCancel && <TextButton label="Cancel reminder" onPress={handleCancel} />}
         </>
       }
       header={

@@ -14,7 +14,7 @@ import { usePermission } from '@/hooks/use-permission';
 import { findNextDeadline } from '@/lib/deadlines';
 import { findSideVerdict } from '@/lib/sides';
 import { SECOND_MS } from '@/lib/time';
-import type { RootScreenProps } from '@/navigation/routes';
+import { type RootScreenProps, useRootNavigation } from '@/navigation/routes';
 
 const PASSED_DEADLINE_STATE: StateViewProps = {
   icon: 'alarm',
@@ -45,6 +45,7 @@ export function ReminderPage({ route }: RootScreenProps<'Reminder'>): ReactEleme
 }
 
 function ScanReminder({ scan }: { scan: ScanDetail }): ReactElement {
+  const navigation = useRootNavigation();
   const now = useNow(SECOND_MS);
   const permission = usePermission('notifier');
   const openSettings = useOpenSettings();
@@ -56,7 +57,14 @@ function ScanReminder({ scan }: { scan: ScanDetail }): ReactElement {
   if (!sideVerdict || !nextDeadline) {
     return (
       <ReminderLayout scanId={scan.id}>
-        <StateView {...(sideVerdict?.parkUntil ? PASSED_DEADLINE_STATE : NO_DEADLINE_STATE)} />
+        <StateView
+          {...(sideVerdict?.parkUntil ? PASSED_DEADLINE_STATE : NO_DEADLINE_STATE)}
+          action={{
+            label: 'Scan again',
+            icon: 'scan',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Scan' }),
+          }}
+        />
       </ReminderLayout>
     );
   }
