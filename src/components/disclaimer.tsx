@@ -6,7 +6,7 @@ import type { ColorName } from '@/constants/design';
 export function Disclaimer({ color = 'neutral' }: { color?: ColorName }): ReactElement {
   return (
     <AppText align="center" color={color} variant="footnote">
-      For information only. Always check the signs yourself.
+      For information only. Check the signs yourself.
     </AppText>
   );
 }

@@ -42,7 +42,7 @@ describe('preview', () => {
   it('shows the disclaimer', async () => {
     await renderApp();
 
-    expect(await screen.findByText(/Always check the signs yourself/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Check the signs yourself/)).toBeOnTheScreen();
   });
 
   it('turns on the torch', async () => {

@@ -47,7 +47,7 @@ describe('verdict', () => {
   it('shows the disclaimer', async () => {
     await renderVerdict();
 
-    expect(screen.getByText(/Always check the signs yourself/)).toBeOnTheScreen();
+    expect(screen.getByText(/Check the signs yourself/)).toBeOnTheScreen();
   });
 
   it('expires on screen when the deadline passes', async () => {

@@ -52,6 +52,7 @@ export function VerdictDetails({
       )}
       {scan.isLowConfidence && <LowConfidenceBanner />}
       <VerdictCard isLowConfidence={scan.isLowConfidence} side={side} summary={getSummary(side)} />
+      <Disclaimer />
       {sideVerdict && sideVerdict.usedPermitZones.length > 0 && (
         <Banner
           icon="id-card"
@@ -88,7 +89,6 @@ export function VerdictDetails({
           </Section>
         </FadeInView>
       )}
-      <Disclaimer />
     </>
   );
 }
