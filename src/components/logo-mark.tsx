@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/use-theme';
@@ -11,14 +10,12 @@ const LETTER_PATH = 'M27 41V23h6.5a5.5 5.5 0 0 1 0 11H27';
 export function LogoMark({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View accessible aria-label="Curbsight" role="img">
-      <Svg height={size} viewBox="0 0 64 64" width={size}>
-        <Rect fill={colors.accentFill} height={64} rx={16} width={64} />
-        <G fill="none" stroke={colors.onFill} strokeLinecap="round" strokeLinejoin="round">
-          <Path d={SCAN_CORNERS_PATH} strokeWidth={3} />
-          <Path d={LETTER_PATH} strokeWidth={4} />
-        </G>
-      </Svg>
-    </View>
+    <Svg height={size} viewBox="0 0 64 64" width={size}>
+      <Rect fill={colors.accentFill} height={64} rx={16} width={64} />
+      <G fill="none" stroke={colors.onFill} strokeLinecap="round" strokeLinejoin="round">
+        <Path d={SCAN_CORNERS_PATH} strokeWidth={3} />
+        <Path d={LETTER_PATH} strokeWidth={4} />
+      </G>
+    </Svg>
   );
 }

@@ -49,7 +49,7 @@ describe('a scan without a connection', () => {
 
     await pressButton(user, '1 pending');
 
-    expect(await screen.findByText(/Sends when you’re online/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Sends when online/)).toBeOnTheScreen();
   });
 
   it('can be discarded with its photo', async () => {

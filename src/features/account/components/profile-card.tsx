@@ -50,7 +50,7 @@ export function ProfileCard(): ReactElement {
       {!user && error && (
         <Banner
           action={{ label: 'Retry', onPress: () => void refetch() }}
-          icon="cloud-offline"
+          icon="alert-circle"
           message={describeError(error)}
           title="Your plan didn’t load"
           tone="neutral"

@@ -21,7 +21,12 @@ export function SignInLayout({ title, description, children }: SignInLayoutProps
   return (
     <Screen>
       <FadeInView style={[styles.content, isCompact && styles.compactContent]}>
-        {!isCompact && <LogoMark size={64} />}
+        {!isCompact && (
+          <View style={styles.brand}>
+            <LogoMark size={48} />
+            <AppText variant="title">Curbsight</AppText>
+          </View>
+        )}
         <View style={styles.heading}>
           {isCompact && (
             <AppText color="accent" variant="eyebrow">
@@ -42,6 +47,7 @@ export function SignInLayout({ title, description, children }: SignInLayoutProps
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: Spacing.lg, paddingHorizontal: Spacing.xs, paddingTop: Spacing.lg },
   compactContent: { gap: Spacing.md, paddingHorizontal: 0, paddingTop: Spacing.xs },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: Spacing.sm },
   heading: { gap: Spacing.xs },
   form: { flexGrow: 1, gap: Spacing.md },
 });

@@ -75,9 +75,11 @@ export function EmailPage({ navigation }: SignInScreenProps<'Email'>): ReactElem
         value={emailText}
       />
       <Button isBusy={codeRequest.isPending} label="Send code" onPress={submitEmail} />
-      <AppText align="center" color="neutral" variant="caption">
-        New here? This also creates your account.
-      </AppText>
+      {endReason !== 'expired' && (
+        <AppText align="center" color="neutral" variant="caption">
+          New here? This also creates your account.
+        </AppText>
+      )}
       <View style={styles.footer}>
         <ListGroup>
           <ListRow icon="checkmark-circle" title="Yes, no or yes with limits" tone="success" />

@@ -1,6 +1,6 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 
 import { isConnectionError } from '@/api/errors';
@@ -47,6 +47,8 @@ export function HistoryPage(): ReactElement {
   const [swipedScanId, setSwipedScanId] = useState<string | null>(null);
   const listRef = useRef<SectionList<HistoryEntry, HistorySection>>(null);
   useScrollToTop(listRef);
+  // Closes a swiped row when the tab loses focus.
+  useFocusEffect(useCallback(() => () => setSwipedScanId(null), []));
 
   const sections = useMemo(
     () => buildSections(history.data ?? [], pendingScans, deletedScanIds, now),

@@ -11,7 +11,7 @@ export function PendingPurchaseView({ purchase }: { purchase: Purchase }): React
     <StateView
       action={{ label: 'Check again', isBusy: isPending, onPress: () => mutate(purchase) }}
       icon="hourglass"
-      message="We couldn’t confirm it with the store yet. It’s saved and we’ll keep trying, so there’s no need to buy again."
+      message="It’s saved and we’ll keep trying. There’s no need to buy again."
       title="Confirming your purchase"
     />
   );

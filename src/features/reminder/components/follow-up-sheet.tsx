@@ -46,7 +46,7 @@ export function FollowUpSheet({ scanId, now }: { scanId: string; now: Date }): R
           onPress: () => others.forEach((other) => cancelReminder(other.scanId)),
         }}
         isVisible
-        message={`You’re also being reminded to move by ${times.join(' and ')}. If your car has moved since, you won’t need that.`}
+        message={`You’re also due to move by ${times.join(' and ')}. Cancel that if you’ve moved your car.`}
         onDismiss={() => setAreOthersKept(true)}
         secondaryAction={{ label: 'Keep all reminders', onPress: () => setAreOthersKept(true) }}
         title={`Cancel your other ${noun}?`}

@@ -74,7 +74,7 @@ function ScanReminder({ scan }: { scan: ScanDetail }): ReactElement {
         <StateView
           action={{ label: 'Open Settings', onPress: openSettings }}
           icon="notifications-off"
-          message="Curbsight can’t warn you before your time runs out. Allow notifications in Settings."
+          message="Allow them in Settings to be warned before your time runs out."
           title="Notifications are off"
           tone="warning"
         />

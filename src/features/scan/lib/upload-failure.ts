@@ -29,7 +29,7 @@ export const UPLOAD_FAILURES: Record<UploadFailure, UploadFailureDetails> = {
     tone: 'neutral',
     title: 'You’re offline',
     message: 'Keep this photo and we’ll send it when you’re back online.',
-    summary: 'Sends when you’re online',
+    summary: 'Sends when online',
   },
   timeout: {
     isTransient: true,
