@@ -9,7 +9,7 @@ import type {
   PurchaseResult,
 } from '@/services';
 
-export interface FakeNotification {
+interface FakeNotification {
   id: string;
   fireAt: Date;
   text: NotificationText;

@@ -27,7 +27,7 @@ const receiptSchema = z.tuple([
   z.string(),
 ]);
 
-export interface RouteContext<Body = unknown> {
+interface RouteContext<Body = unknown> {
   backend: Backend;
   request: Omit<Request, 'json'> & { json(): Promise<Body> };
   /** The `{id}` segment of the path. */

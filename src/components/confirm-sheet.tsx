@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/app-text';
@@ -8,7 +8,6 @@ import { type Palette, Radius, Size, Spacing } from '@/constants/design';
 import { useStyles } from '@/hooks/use-theme';
 
 interface ConfirmSheetProps {
-  isVisible: boolean;
   title: string;
   message: string;
   confirmAction: ButtonProps;
@@ -16,18 +15,14 @@ interface ConfirmSheetProps {
   secondaryAction?: ButtonProps;
   /** Called for a press on the backdrop, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
-  /** Rendered between the message and the buttons. */
-  children?: ReactNode;
 }
 
 export function ConfirmSheet({
-  isVisible,
   title,
   message,
   confirmAction,
   secondaryAction,
   onDismiss,
-  children,
 }: ConfirmSheetProps): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -39,9 +34,8 @@ export function ConfirmSheet({
       onRequestClose={onDismiss}
       statusBarTranslucent
       transparent
-      visible={isVisible}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <View style={styles.overlay}>
         <Pressable
           aria-hidden
           onPress={onDismiss}
@@ -52,25 +46,20 @@ export function ConfirmSheet({
           onAccessibilityEscape={onDismiss}
           style={[styles.sheet, { marginBottom: insets.bottom + Spacing.xs }]}
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-          >
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <View style={styles.stack}>
               <AppText role="heading" variant="title">
                 {title}
               </AppText>
               <AppText color="neutral">{message}</AppText>
             </View>
-            {children}
             <View style={styles.stack}>
               <Button {...confirmAction} />
               <Button label="Cancel" onPress={onDismiss} variant="secondary" {...secondaryAction} />
             </View>
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

@@ -63,7 +63,6 @@ export const Size = { border: 1, touchTarget: 44, button: 52, header: 56, tabBar
 
 export const Opacity = {
   tint: 0.12,
-  selected: 0.14,
   tintBorder: 0.35,
   disabled: 0.45,
   pressed: 0.8,

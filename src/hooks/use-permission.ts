@@ -3,7 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { queryKeys } from '@/api/query-keys';
 import { type PermissionStatus, useServices } from '@/services';
 
-export interface Permission {
+interface Permission {
   /** Undefined until the first check completes. */
   status: PermissionStatus | undefined;
   requestPermission: () => Promise<PermissionStatus>;

@@ -45,13 +45,14 @@ export function AccountActions(): ReactElement {
           tone="danger"
         />
       </ListGroup>
-      <ConfirmSheet
-        confirmAction={{ label: 'Yes, sign out', onPress: signOut }}
-        isVisible={isConfirmingSignOut}
-        message="Any reminders on this phone will be canceled. Your scans stay in your account."
-        onDismiss={() => setIsConfirmingSignOut(false)}
-        title="Sign out?"
-      />
+      {isConfirmingSignOut && (
+        <ConfirmSheet
+          confirmAction={{ label: 'Yes, sign out', onPress: signOut }}
+          message="Any reminders on this phone will be canceled. Your scans stay in your account."
+          onDismiss={() => setIsConfirmingSignOut(false)}
+          title="Sign out?"
+        />
+      )}
     </>
   );
 }

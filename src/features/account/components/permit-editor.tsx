@@ -101,7 +101,6 @@ export function PermitEditor({ zones }: { zones: string[] }): ReactElement {
       {blockedAction && (
         <ConfirmSheet
           confirmAction={{ label: 'Keep editing', onPress: () => setBlockedAction(null) }}
-          isVisible
           message="You typed a zone but haven’t added it."
           onDismiss={() => setBlockedAction(null)}
           secondaryAction={{ label: 'Discard', onPress: () => navigation.dispatch(blockedAction) }}

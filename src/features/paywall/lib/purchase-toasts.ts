@@ -1,4 +1,4 @@
-import type { Tone } from '@/constants/design';
+import type { Toast } from '@/components/toast';
 
 /** The toast for each way in which buying or restoring can end. */
 export const PURCHASE_TOASTS = {
@@ -12,4 +12,4 @@ export const PURCHASE_TOASTS = {
     message: 'This subscription belongs to another Curbsight account',
     tone: 'danger',
   },
-} as const satisfies Record<string, { message: string; tone: Tone }>;
+} as const satisfies Record<string, Toast>;

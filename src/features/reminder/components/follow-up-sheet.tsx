@@ -45,7 +45,6 @@ export function FollowUpSheet({ scanId, now }: { scanId: string; now: Date }): R
           label: `Cancel the other ${noun}`,
           onPress: () => others.forEach((other) => cancelReminder(other.scanId)),
         }}
-        isVisible
         message={`You’re also due to move by ${times.join(' and ')}. Cancel that if you’ve moved your car.`}
         onDismiss={() => setAreOthersKept(true)}
         secondaryAction={{ label: 'Keep all reminders', onPress: () => setAreOthersKept(true) }}
@@ -59,7 +58,6 @@ export function FollowUpSheet({ scanId, now }: { scanId: string; now: Date }): R
         label: 'Open Settings',
         onPress: () => void allowExactAlarms().then(dismissExactAlarmPrompt),
       }}
-      isVisible
       message="Android can delay an alert by up to an hour unless you allow “Alarms & reminders” for Curbsight."
       onDismiss={dismissExactAlarmPrompt}
       secondaryAction={{ label: 'Not now', onPress: dismissExactAlarmPrompt }}
