@@ -12,7 +12,7 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: 'primary' | 'secondary' | 'destructive';
   icon?: IconName;
-  /** Shows a spinner in place of the label and ignores presses. */
+  /** Shows a spinner instead of the label and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -41,7 +41,7 @@ it('keeps ticking', async () => {
   expect(screen.getByText('2027-01-12T20:03:00.000Z')).toBeOnTheScreen();
 });
 
-it('catches up when the app returns to the foreground', async () => {
+it('updates when the app returns to the foreground', async () => {
   const device = await renderCurrentTime('2027-01-12T20:00:00Z');
 
   device.setNow('2027-01-12T21:30:00Z');

@@ -97,7 +97,7 @@ describe('code step', () => {
     expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('7');
   });
 
-  it('spends no attempt on an incomplete code', async () => {
+  it('sends no request for an incomplete code', async () => {
     const { user, api } = await renderCodeStep();
 
     await enterCode('482');

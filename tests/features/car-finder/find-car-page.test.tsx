@@ -221,7 +221,7 @@ describe('the trial', () => {
     expect(await screen.findByText(TRIAL_ENDED_TEXT)).toBeOnTheScreen();
   });
 
-  it('gives way to the spot after an upgrade', async () => {
+  it('is replaced by the spot after an upgrade', async () => {
     const { user, device } = await renderFindCar();
     await setClock(device, getCannedTime(15, 30));
 

@@ -89,7 +89,7 @@ describe('buying', () => {
     expect(account.subscription).toMatchObject({ plan: 'monthly' });
   });
 
-  it('lifts the scan limit', async () => {
+  it('removes the scan limit', async () => {
     const { user } = await renderPaywall();
 
     await pressButton(user, /Buy yearly/);

@@ -193,7 +193,7 @@ describe('failure', () => {
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  it('blames the phone’s clock when the server rejects takenAt', async () => {
+  it('reports a wrong phone clock when the server rejects takenAt', async () => {
     const { user, api } = await renderApp();
     await screen.findByText('3 of 3 left');
     const error = { code: 'invalid_request', message: 'In the future', field: 'takenAt' };

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '@tests/support/render-app';
 import { openTab, pressButton, returnToForeground } from '@tests/support/steps';
 
-const AIMING_HINT = 'Fit every sign on the pole in the frame';
+const FRAMING_HINT = 'Fit every sign on the pole in the frame';
 
 it('prompts for location right after the camera is allowed', async () => {
   const { user, device } = await renderApp({
@@ -11,7 +11,7 @@ it('prompts for location right after the camera is allowed', async () => {
   });
 
   await pressButton(user, 'Continue');
-  await screen.findByText(AIMING_HINT);
+  await screen.findByText(FRAMING_HINT);
 
   expect(device.getState().locationPermission).toBe('granted');
 });
@@ -21,7 +21,7 @@ it('offers the location prompt while it can still be shown', async () => {
 
   await pressButton(user, 'Allow location to save spots');
 
-  expect(await screen.findByText(AIMING_HINT)).toBeOnTheScreen();
+  expect(await screen.findByText(FRAMING_HINT)).toBeOnTheScreen();
 });
 
 it('leads to Settings when location is denied', async () => {
@@ -39,7 +39,7 @@ it('removes the warning after location is allowed in Settings', async () => {
   device.setState({ locationPermission: 'granted' });
   await returnToForeground(device);
 
-  expect(await screen.findByText(AIMING_HINT)).toBeOnTheScreen();
+  expect(await screen.findByText(FRAMING_HINT)).toBeOnTheScreen();
 });
 
 it('says on the verdict that a scan without a GPS fix saved no spot', async () => {

@@ -168,7 +168,7 @@ describe('the announcement', () => {
     expect(await screen.findByText(/Park until 17:00/)).toBeOnTheScreen();
   });
 
-  it('gives the warning in place of an uncertain verdict', async () => {
+  it('gives the warning instead of an uncertain verdict', async () => {
     const { api, device } = await renderScanKeptOffline();
     api.nextReading = { ...READINGS.twoHourLimit, isLowConfidence: true };
 

@@ -116,7 +116,7 @@ describe('an upload that the server refuses for the quota', () => {
     expect(await screen.findByText('YES WITH LIMITS')).toBeOnTheScreen();
   });
 
-  it('does not spend a later day’s scan on its own', async () => {
+  it('is not resent automatically after the quota resets', async () => {
     const { user, account, device } = await renderRefusedScan();
     await pressButton(user, 'Close');
 

@@ -28,7 +28,7 @@ it('stops a pan at the edges of the photo', () => {
   });
 });
 
-it('keeps the point between the fingers in place during a pinch', () => {
+it('keeps the focal point fixed during a pinch', () => {
   const transform = zoomTransform(IDENTITY_TRANSFORM, 2, { x: 250, y: 300 }, layout);
 
   expect(transform).toEqual({ scale: 2, x: -100, y: 0 });

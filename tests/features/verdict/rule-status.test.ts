@@ -9,7 +9,7 @@ it.each([
   ['an active rule', 'Now', {}],
   ['an upcoming rule', 'In 1 h', UPCOMING],
   ['a rule that does not start within 7 days', 'Not now', { activeNow: false }],
-  ['a rule that a permit lifts', 'Exempt', { isExempt: true }],
+  ['a rule from which a permit exempts', 'Exempt', { isExempt: true }],
   ['a conditional rule', 'Check', { condition: 'Snow emergency' }],
 ])('labels %s "%s" right after the scan', (_, expected, overrides) => {
   expect(getRuleStatus(buildRule(overrides), scan, new Date(CANNED_SCAN_TIME)).label).toBe(

@@ -110,7 +110,7 @@ describe('confidence', () => {
 });
 
 describe('sides', () => {
-  it('leads with the stricter side', async () => {
+  it('shows the stricter side as the headline', async () => {
     await renderVerdict(READINGS.twoSides);
 
     expect(getVerdictCard()).toHaveTextContent(/NO.*No stopping.*Left of the pole/);

@@ -2,6 +2,7 @@ import type { Coordinates } from '@/services';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const METERS_PER_FOOT = 0.3048;
+const FEET_PER_MILE = 5280;
 
 /** A GPS fix is accurate to several metres, so short distances are rounded to this many units. */
 const SMALL_UNIT_STEP = 10;
@@ -14,7 +15,7 @@ const METRIC_UNITS = {
 };
 const IMPERIAL_UNITS = {
   small: { symbol: 'ft', meters: METERS_PER_FOOT },
-  large: { symbol: 'mi', meters: 5280 * METERS_PER_FOOT },
+  large: { symbol: 'mi', meters: FEET_PER_MILE * METERS_PER_FOOT },
 };
 
 /** Returns the great-circle distance in metres, by the haversine formula. */

@@ -20,8 +20,10 @@ export function FollowUpSheet({ scanId, now }: { scanId: string; now: Date }): R
   const allowExactAlarms = useAllowExactAlarms();
   const [areOthersKept, setAreOthersKept] = useState(false);
 
-  const others = listActiveReminders(reminders, now).filter((other) => other.scanId !== scanId);
-  const shouldAskAboutOthers = others.length > 0 && !areOthersKept;
+  const otherReminders = listActiveReminders(reminders, now).filter(
+    (reminder) => reminder.scanId !== scanId,
+  );
+  const shouldAskAboutOthers = otherReminders.length > 0 && !areOthersKept;
   const shouldAskAboutAlarms = notifier.requiresExactAlarmAccess && !hasSeenExactAlarmPrompt;
   const isFinished = !shouldAskAboutOthers && !shouldAskAboutAlarms;
 
@@ -35,15 +37,15 @@ export function FollowUpSheet({ scanId, now }: { scanId: string; now: Date }): R
     return null;
   }
   if (shouldAskAboutOthers) {
-    const noun = others.length === 1 ? 'reminder' : 'reminders';
-    const times = others.map(({ deadline }) =>
+    const noun = otherReminders.length === 1 ? 'reminder' : 'reminders';
+    const times = otherReminders.map(({ deadline }) =>
       formatTimeAndDay(deadline.moveBy, now, locale.uses24HourClock()),
     );
     return (
       <ConfirmSheet
         confirmAction={{
           label: `Cancel the other ${noun}`,
-          onPress: () => others.forEach((other) => cancelReminder(other.scanId)),
+          onPress: () => otherReminders.forEach((reminder) => cancelReminder(reminder.scanId)),
         }}
         message={`You’re also due to move by ${times.join(' and ')}. Cancel that if you’ve moved your car.`}
         onDismiss={() => setAreOthersKept(true)}

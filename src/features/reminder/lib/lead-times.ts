@@ -6,8 +6,8 @@ import { addMinutes, formatTime, MINUTE_MS } from '@/lib/time';
 const LEAD_MINUTES = [5, 10, 15, 30] as const;
 const MIN_TIME_UNTIL_FIRE_MS = MINUTE_MS;
 const LATEST_MORNING_DEADLINE = '09:00:00';
-/** From 20:00 to midnight. */
-const EVENING_MINUTES = 240;
+/** The evening alert is at 20:00. */
+const EVENING_TO_MIDNIGHT_MINUTES = 240;
 
 export type LeadTimeId = (typeof LEAD_MINUTES)[number] | 'evening_before';
 
@@ -44,8 +44,8 @@ export function selectLeadTime(
   preferredId: LeadTimeId,
   now: Date,
 ): LeadTime | null {
-  const available = leadTimes.filter((leadTime) => isLeadTimeAvailable(leadTime, now));
-  return available.find(({ id }) => id === preferredId) ?? available.at(-1) ?? null;
+  const availableTimes = leadTimes.filter((leadTime) => isLeadTimeAvailable(leadTime, now));
+  return availableTimes.find(({ id }) => id === preferredId) ?? availableTimes.at(-1) ?? null;
 }
 
 export function formatLeadTime({ id, fireAt }: LeadTime, uses24HourClock: boolean): string {
@@ -62,5 +62,5 @@ function findEveningBefore(deadline: string, schedule: ScheduleInterval[]): stri
   // The schedule's midnight has the UTC offset from before an overnight daylight-saving change.
   const date = localDeadline.format('YYYY-MM-DD');
   const midnight = schedule.find(({ end }) => end.startsWith(`${date}T00:00`))?.end;
-  return midnight ? addMinutes(midnight, -EVENING_MINUTES) : null;
+  return midnight ? addMinutes(midnight, -EVENING_TO_MIDNIGHT_MINUTES) : null;
 }

@@ -15,7 +15,7 @@ export interface ReminderActions {
   cancelAllReminders: () => void;
   /** Schedules each upcoming notification again, so that it uses the current alarm setting. */
   rescheduleReminders: () => Promise<void>;
-  /** Cancels and forgets the reminders of any account other than `email`, and drops old records. */
+  /** Cancels and removes the reminders of any account other than `email`, and drops old records. */
   assignOwner: (email: string | null) => void;
 }
 

@@ -20,7 +20,7 @@ export function usePendingScanSync(): void {
 }
 
 function shouldResendScan({ status }: PendingScan, isPremium: boolean): boolean {
-  // On the free tier, only the user may spend another day's scan on an old photo.
+  // On the free tier, an automatic resend would consume a later day's quota.
   if (status === 'quota_exceeded') {
     return isPremium;
   }

@@ -5,16 +5,16 @@ import type { ScanLocation } from '@/lib/location';
 import { useServices } from '@/services';
 
 /** Returns a function that locates a scan. The location service limits how long that can take. */
-export function useScanLocation(isAiming: boolean): () => Promise<ScanLocation> {
+export function useScanLocation(isCameraActive: boolean): () => Promise<ScanLocation> {
   const { location } = useServices();
   const isGranted = usePermission('location').status === 'granted';
 
   // The watch keeps the GPS receiver running, so that a recent fix exists at the shutter press.
   useEffect(() => {
-    if (isAiming && isGranted) {
+    if (isCameraActive && isGranted) {
       return location.watchPosition(() => undefined);
     }
-  }, [isAiming, isGranted, location]);
+  }, [isCameraActive, isGranted, location]);
 
   return async function getLocation() {
     const position = await location.getPosition();

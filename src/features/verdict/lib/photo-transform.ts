@@ -45,7 +45,7 @@ export function clampTransform(
   return { scale, x: clampValue(x, -maxX, maxX), y: clampValue(y, -maxY, maxY) };
 }
 
-/** Multiplies the scale by `factor`, keeping the point under `focus` (in the viewport) in place. */
+/** Multiplies the scale by `factor`, keeping the point under `focus` (in the viewport) fixed. */
 export function zoomTransform(
   transform: PhotoTransform,
   factor: number,

@@ -8,6 +8,7 @@ import { DAYS_PER_WEEK, formatTime, MINUTES_PER_HOUR } from '@/lib/time';
 const LAST_WEEK_OF_MONTH = -1;
 /** Two consecutive days are listed; three or more become a range. */
 const MIN_RANGE_LENGTH = 3;
+/** The number of even dates from 2 to 30. */
 const EVEN_DATE_COUNT = 15;
 
 /** "No stopping", "2 hour parking" or "Paid parking, 90 minute limit". */
