@@ -10,7 +10,7 @@ def test_sign_inside_the_photo_is_whole():
 
 
 def test_sign_that_fills_the_photo_is_whole():
-    sign = build_panel((0, 0, 400, 400), build_phrase("NO PARKING", (40, 40, 360, 120)))
+    sign = build_panel((-5, -5, 405, 405), build_phrase("NO PARKING", (40, 40, 360, 120)))
 
     assert not is_cut_off(sign, [sign], VIEW)
 
@@ -22,12 +22,12 @@ def test_sign_whose_text_crosses_the_edge_is_cut_off():
 
 
 def test_end_of_a_plate_above_the_sign_is_cut_off():
-    plate_end = build_panel((100, 0, 300, 60))
+    plate_end = build_panel((100, -5, 300, 60))
 
     assert is_cut_off(plate_end, [plate_end, SIGN], VIEW)
 
 
 def test_side_of_a_plate_next_to_the_sign_is_cut_off():
-    plate_side = build_panel((0, 65, 95, 365))
+    plate_side = build_panel((-5, 65, 95, 365))
 
     assert is_cut_off(plate_side, [plate_side, SIGN], VIEW)

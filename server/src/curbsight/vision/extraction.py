@@ -5,9 +5,9 @@ from dataclasses import replace
 
 from cv2.typing import MatLike
 
-from curbsight.signs.panel import Panel, Symbol, SymbolKind, TextLine
+from curbsight.signs.panel import Panel, Symbol, TextLine
 from curbsight.vision.content import PanelContent, Phrase
-from curbsight.vision.geometry import Points, TextBox, enclose_points, fit_text_box
+from curbsight.vision.geometry import Points, fit_text_box
 from curbsight.vision.ocr import OcrEngine, ParkingWordCounter
 from curbsight.vision.panel_assignment import assign_to_panels
 from curbsight.vision.panel_reading import read_panel
@@ -18,12 +18,11 @@ from curbsight.vision.pole_selection import (
 )
 from curbsight.vision.reading_order import order_elements
 from curbsight.vision.rectification import PoleView, rectify_pole
+from curbsight.vision.scanning import scan_photo
 from curbsight.vision.symbols.detector import DetectedSymbol, SymbolDetector
 from curbsight.vision.truncation import is_cut_off
-from curbsight.vision.warping import get_image_bounds, warp_quadrilateral
+from curbsight.vision.warping import get_image_bounds
 
-# The photo's longer side in pixels at each scan. The second runs if the first finds no pole.
-SCAN_LENGTHS = (640, 1280)
 # The longest line's width in pixels in each view. The networks err differently at each scale.
 VIEW_LINE_WIDTHS = (190, 240)
 # A scanned phrase that scores lower was read too small or too skewed to be of further use.
@@ -43,7 +42,7 @@ class PanelExtractor:
 
         Each view is built on demand, from the text that the previous one revealed.
         """
-        phrases = self._scan_photo(photo)
+        phrases = scan_photo(photo, self._engine, self._symbol_detector)
         for line_width in VIEW_LINE_WIDTHS:
             pole_phrases = select_pole_phrases(phrases)
             if not pole_phrases:
@@ -56,32 +55,6 @@ class PanelExtractor:
                 for panel in panels
                 for phrase in panel.phrases
             ]
-
-    def _scan_photo(self, photo: MatLike) -> list[Phrase]:
-        for length in SCAN_LENGTHS:
-            # The first scan enlarges no photo, and the second at most doubles it.
-            scale = length / max(SCAN_LENGTHS[0], *photo.shape)
-            phrases = self._engine.scan_photo(photo, scale)
-            if any(phrase.parking_word_count for phrase in phrases):
-                return phrases
-        return self._find_pictogram_phrases(photo)
-
-    def _find_pictogram_phrases(self, photo: MatLike) -> list[Phrase]:
-        """Locate a pole that has no words, by a phrase across the middle of each slashed P."""
-        scale = SCAN_LENGTHS[0] / max(photo.shape)
-        bounds = get_image_bounds(photo)
-        image = warp_quadrilateral(
-            photo, bounds.corners, bounds.width * scale, bounds.height * scale
-        )
-        pictograms = [
-            enclose_points(symbol.rectangle.corners / scale)
-            for symbol in self._symbol_detector.detect_symbols(image).symbols
-            if symbol.kind is SymbolKind.NO_PARKING and symbol.score > MIN_LONE_SYMBOL_SCORE
-        ]
-        return [
-            Phrase("P", 0, TextBox(item.add_margin(0, -item.height / 5)), parking_word_count=1)
-            for item in pictograms
-        ]
 
     def _read_view(self, view: PoleView, photo_phrases: Sequence[Phrase]) -> list[PanelContent]:
         view_phrases = [_map_phrase(phrase, view.map_from_photo) for phrase in photo_phrases]

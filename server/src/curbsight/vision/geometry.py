@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
+from typing import Protocol, TypeVar
 
 import numpy as np
 from numpy.typing import NDArray
@@ -99,6 +100,14 @@ class TextBox:
         corners = self.rectangle.corners
         corners[:, 1] += self.slope * (corners[:, 0] - self.rectangle.center_x)
         return corners
+
+
+class HasRectangle(Protocol):
+    @property
+    def rectangle(self) -> Rectangle: ...
+
+
+Element = TypeVar("Element", bound=HasRectangle)
 
 
 def fit_text_box(corners: Points) -> TextBox:

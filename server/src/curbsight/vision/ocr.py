@@ -1,7 +1,9 @@
 """Finds and reads text: quickly in the whole photo, and closely in the pole's view."""
 
+import math
 from collections.abc import Callable, Sequence
 from dataclasses import replace
+from heapq import nlargest
 
 import cv2
 import numpy as np
@@ -9,9 +11,9 @@ from cv2.typing import MatLike
 
 from curbsight.vision.consensus import MIN_SINGLE_READING_SCORE, choose_reading, is_settled
 from curbsight.vision.content import Phrase
-from curbsight.vision.geometry import Rectangle, TextBox, enclose_points
+from curbsight.vision.geometry import Rectangle, TextBox
 from curbsight.vision.rectification import PoleView
-from curbsight.vision.text_detection import TextDetector
+from curbsight.vision.text_detection import TextDetector, get_input_size
 from curbsight.vision.text_recognition import TextRecognizer, crop_line
 from curbsight.vision.warping import warp_quadrilateral
 
@@ -23,6 +25,7 @@ PANEL_SEARCH_WIDTH = 1.55
 # These bound the scale for a rectangle that includes background, or is only part of a sign.
 MIN_PANEL_SCALE = 0.75
 MAX_PANEL_SCALE = 2
+MAX_PANEL_PIXEL_COUNT = 350_000
 # Equalizes sunlit and shaded parts of a sign without amplifying sensor noise into text.
 CLAHE_CLIP_LIMIT = 3
 CLAHE_GRID_SIZE = (3, 3)
@@ -41,24 +44,27 @@ class OcrEngine:
         self._recognizer = TextRecognizer(thread_count)
         self._count_parking_words = count_parking_words
 
-    def scan_photo(self, photo: MatLike, scale: float) -> list[Phrase]:
-        """Read each line of `photo` once. The boxes are in pixels of `photo`."""
-        boxes = self._detector.detect_boxes(photo, scale)
-        boxes = sorted(boxes, key=lambda box: -box.rectangle.area)[:MAX_SCANNED_LINE_COUNT]
+    def read_area(self, photo: MatLike, area: Rectangle, scale: float) -> list[Phrase]:
+        """Read each line in `area` once, as it lies in `photo`. Lines are searched at `scale`."""
+        image = warp_quadrilateral(photo, area.corners, *get_input_size(area, scale))
+        boxes = nlargest(
+            MAX_SCANNED_LINE_COUNT,
+            self._detector.detect_boxes(image, area),
+            key=lambda box: box.rectangle.area,
+        )
         crops = [crop_line(photo, box.corners, box.rectangle.aspect_ratio) for box in boxes]
         return self._read_crops(crops, boxes)
 
     def detect_boxes(self, view: PoleView, area: Rectangle) -> list[TextBox]:
-        """Return the text boxes in `area`. Both are in pixels of `view`."""
-        scale = np.clip(
-            PANEL_SEARCH_WIDTH * view.line_width / area.width, MIN_PANEL_SCALE, MAX_PANEL_SCALE
+        """Return the text boxes in the panel `area`. Both are in pixels of `view`."""
+        scale = min(
+            max(PANEL_SEARCH_WIDTH * view.line_width / area.width, MIN_PANEL_SCALE),
+            MAX_PANEL_SCALE,
+            math.sqrt(MAX_PANEL_PIXEL_COUNT / area.area),
         )
         corners = view.map_to_photo(area.corners)
-        image = warp_quadrilateral(view.photo, corners, area.width * scale, area.height * scale)
-        return [
-            TextBox(enclose_points(box.rectangle.corners / scale + area.corners[0]), box.slope)
-            for box in self._detector.detect_boxes(_enhance_contrast(image))
-        ]
+        image = warp_quadrilateral(view.photo, corners, *get_input_size(area, scale))
+        return self._detector.detect_boxes(_enhance_contrast(image), area)
 
     def read_boxes(
         self, view: PoleView, boxes: Sequence[TextBox], scanned: Sequence[Phrase] = ()

@@ -22,12 +22,12 @@ def find_panel_rectangles(panel_map: MatLike) -> list[Rectangle]:
         cv2.MORPH_OPEN,
         np.ones(MIN_REGION_SHAPE, np.uint8),
     )
-    label_count, labels = cv2.connectedComponents(mask, connectivity=4)
-    return [
-        rectangle.add_margin(UNMARKED_MARGIN, UNMARKED_MARGIN)
-        for label in range(1, label_count)
-        for rectangle in _split_region((labels == label).astype(np.uint8), left=0, top=0)
-    ]
+    _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask, connectivity=4)
+    rectangles = []
+    for label, (left, top, width, height, _) in enumerate(statistics[1:].tolist(), start=1):
+        region = labels[top : top + height, left : left + width] == label
+        rectangles += _split_region(region.astype(np.uint8), left, top)
+    return [rectangle.add_margin(UNMARKED_MARGIN, UNMARKED_MARGIN) for rectangle in rectangles]
 
 
 def _split_region(mask: MatLike, left: int, top: int) -> list[Rectangle]:

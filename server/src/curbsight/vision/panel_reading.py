@@ -8,7 +8,7 @@ from curbsight.vision.line_assembly import join_fragments
 from curbsight.vision.noise import is_noise_box, remove_noise_phrases, remove_noise_symbols
 from curbsight.vision.numerals import attach_numerals
 from curbsight.vision.ocr import OcrEngine
-from curbsight.vision.panel_assignment import find_owner
+from curbsight.vision.panel_assignment import group_by_panel
 from curbsight.vision.rectification import PoleView
 
 # In pixels of the view. The detector misses text that touches the edge of its input.
@@ -18,6 +18,8 @@ MIN_SCANNED_COVERAGE = 0.7
 # A box this much taller than a line belongs to a tall numeral, and its text may omit that line.
 MAX_SAME_LINE_HEIGHT_RATIO = 1.8
 MIN_DETECTED_COVERAGE = 0.5
+# In line widths. A wider rectangle includes background.
+MAX_SIGN_WIDTH = 1.5
 
 
 def read_panel(
@@ -25,19 +27,16 @@ def read_panel(
 ) -> PanelContent:
     """Replace the phrases that `panel` has from the scan. `rectangles` lists every panel."""
     search_area = panel.rectangle.add_margin(SEARCH_MARGIN, SEARCH_MARGIN)
-    detected_boxes = [
-        box
-        for box in engine.detect_boxes(view, search_area)
-        if find_owner(box.rectangle, rectangles) == panel.rectangle
-    ]
+    nearby_boxes = engine.detect_boxes(view, search_area)
+    detected_boxes = group_by_panel(nearby_boxes, rectangles)[panel.rectangle]
     missed_boxes = [
         phrase.box
         for phrase in panel.phrases
-        if panel.rectangle.measure_coverage(phrase.rectangle) > MIN_SCANNED_COVERAGE
+        if phrase.score > 0
+        and panel.rectangle.measure_coverage(phrase.rectangle) > MIN_SCANNED_COVERAGE
         and not _is_detected(phrase.rectangle, detected_boxes)
     ]
-    # A panel's rectangle may include background, so the longest line bounds the sign's width.
-    sign_width = min(panel.rectangle.width, 1.5 * view.line_width)
+    sign_width = min(panel.rectangle.width, MAX_SIGN_WIDTH * view.line_width)
     boxes = [
         box
         for box in detected_boxes + missed_boxes

@@ -1,23 +1,14 @@
 """Puts a pole's panels, or a panel's phrases and symbols, in reading order."""
 
 from collections.abc import Sequence
-from typing import Protocol, TypeVar
 
 from curbsight.vision.clustering import cluster_items
-from curbsight.vision.geometry import Rectangle, enclose_rectangles
+from curbsight.vision.geometry import Element, HasRectangle, Rectangle, enclose_rectangles
 
 # In widths of the narrower element. The margins of neighboring boxes overlap by less.
 MIN_COLUMN_OVERLAP = 0.25
 # Overlapping elements are read downwards, but from the left if they are this near to level.
 LEVEL_SLOPE = 0.1
-
-
-class HasRectangle(Protocol):
-    @property
-    def rectangle(self) -> Rectangle: ...
-
-
-Element = TypeVar("Element", bound=HasRectangle)
 
 
 def order_elements(elements: Sequence[Element]) -> list[Element]:

@@ -25,7 +25,7 @@ MAX_STRETCH = 2
 MIN_LINE_ASPECT_RATIO = 3.5
 # In line widths: room for a plate without text beside the text, and for plates far along the pole.
 VIEW_MARGIN_X = 1.7
-VIEW_MARGIN_Y = 6
+VIEW_MARGIN_Y = 9
 # The view ends where the photo is compressed by this factor on the way to a vanishing point.
 MAX_FORESHORTENING = 2.5
 

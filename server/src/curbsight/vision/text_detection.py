@@ -7,7 +7,7 @@ from cv2.typing import MatLike
 from onnx import numpy_helper
 
 from curbsight.vision.geometry import Points, Rectangle, TextBox
-from curbsight.vision.runtime import create_session, load_ocr_model
+from curbsight.vision.runtime import create_session, load_ocr_model, run_ocr_model
 
 MODEL_FILE_NAME = "PP-OCRv6_det_small.onnx"
 MODEL_STRIDE = 32
@@ -29,24 +29,35 @@ class TextDetector:
         _zero_negligible_weights(model)
         self._session = create_session(model.SerializeToString(), thread_count)
 
-    def detect_boxes(self, image: MatLike, scale: float = 1) -> list[TextBox]:
-        """Return the boxes in pixels of the RGB `image`, which is searched at `scale`."""
-        image_size = np.array(image.shape[1::-1])
-        input_size = np.maximum(1, np.round(image_size * scale / MODEL_STRIDE)) * MODEL_STRIDE
-        resized = cv2.resize(image, input_size.astype(int).tolist(), interpolation=cv2.INTER_AREA)
-        blob = cv2.dnn.blobFromImage(resized, 1 / 127.5, mean=(127.5,) * 3, swapRB=True)
-        probabilities = self._session.run(None, {"x": blob})[0][0, 0]
+    def detect_boxes(self, image: MatLike, area: Rectangle) -> list[TextBox]:
+        """Return the boxes in the RGB `image`, in the coordinates of the `area` that it shows.
 
+        The size of `image` must come from get_input_size.
+        """
+        pixel_size = np.divide((area.width, area.height), image.shape[1::-1])
+        probabilities = run_ocr_model(self._session, image)[0]
         mask = (probabilities > MIN_PIXEL_PROBABILITY).astype(np.uint8)
         _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask, connectivity=4)
         boxes = []
-        for label, (left, top, width, height, area) in enumerate(statistics[1:], start=1):
+        for label, (left, top, width, height, core_area) in enumerate(statistics[1:], start=1):
             window = np.s_[top : top + height, left : left + width]
             core = labels[window] == label
-            if area >= MIN_CORE_AREA and probabilities[window][core].mean() >= MIN_BOX_PROBABILITY:
-                pixels = np.argwhere(core)[:, ::-1] + (left, top)
-                boxes.append(_fit_box(pixels, image_size / input_size))
+            if (
+                core_area >= MIN_CORE_AREA
+                and probabilities[window][core].mean() >= MIN_BOX_PROBABILITY
+            ):
+                pixel_centers = np.argwhere(core)[:, ::-1] + (left + 0.5, top + 0.5)
+                boxes.append(_fit_box(area.corners[0] + pixel_centers * pixel_size, pixel_size))
         return boxes
+
+
+def get_input_size(area: Rectangle, scale: float) -> tuple[int, int]:
+    """Return the (width, height) nearest to `area` at `scale` that the detector accepts."""
+    width, height = (
+        max(1, round(length * scale / MODEL_STRIDE)) * MODEL_STRIDE
+        for length in (area.width, area.height)
+    )
+    return width, height
 
 
 def _zero_negligible_weights(model: onnx.ModelProto) -> None:
@@ -56,8 +67,9 @@ def _zero_negligible_weights(model: onnx.ModelProto) -> None:
         initializer.CopyFrom(numpy_helper.from_array(weights, initializer.name))
 
 
-def _fit_box(core_pixels: Points, pixel_size: Points) -> TextBox:
-    x, y = ((core_pixels + 0.5) * pixel_size).T
+def _fit_box(core_points: Points, pixel_size: Points) -> TextBox:
+    """Enclose a line's core along its least-squares slope, and restore the line's full size."""
+    x, y = core_points.T
     pixel_width, pixel_height = pixel_size
     offsets_x = x - (x.min() + x.max()) / 2
     slope = float(np.mean(offsets_x * (y - y.mean())) / (x.var() + pixel_width**2 / 12))

@@ -4,22 +4,22 @@ import string
 from collections.abc import Iterable
 from concurrent.futures import ThreadPoolExecutor
 
-import cv2
 import numpy as np
 import onnx
 from cv2.typing import MatLike
+from numpy.typing import NDArray
 from onnx import numpy_helper
 
 from curbsight.signs.panel import TextLine
 from curbsight.vision.geometry import Points
-from curbsight.vision.runtime import create_session, load_ocr_model
+from curbsight.vision.runtime import create_session, load_ocr_model, run_ocr_model
 from curbsight.vision.warping import warp_quadrilateral
 
 MODEL_FILE_NAME = "PP-OCRv6_rec_small.onnx"
 INPUT_HEIGHT = 48
 MIN_INPUT_WIDTH = 32
 MAX_INPUT_WIDTH = 640
-# The model's 18,710 classes are cut down to these, after the CTC blank at index 0.
+# The model's 18,710 classes are cut down to the CTC blank, these and the lowercase letters.
 ALPHABET = string.ascii_uppercase + string.digits + "#$&'(),-./:½¼ "
 
 
@@ -36,10 +36,7 @@ class TextRecognizer:
             return list(executor.map(self._read_line, crops))
 
     def _read_line(self, crop: MatLike) -> TextLine:
-        blob = cv2.dnn.blobFromImage(crop, 1 / 127.5, mean=(127.5,) * 3, swapRB=True)
-        probabilities = self._session.run(None, {"x": blob})[0][0]
-        probabilities, lowercase = np.hsplit(probabilities, [len(ALPHABET) + 1])
-        probabilities[:, 1:27] += lowercase
+        probabilities = _fold_case(run_ocr_model(self._session, crop))
         classes = probabilities.argmax(axis=1)
         run_starts = np.flatnonzero(np.diff(classes, prepend=-1))
         run_scores = np.maximum.reduceat(probabilities.max(axis=1), run_starts)
@@ -57,6 +54,13 @@ def crop_line(photo: MatLike, corners: Points, aspect_ratio: float) -> MatLike:
     """Warp the quadrilateral `corners` of `photo` to the recognizer's input height."""
     width = int(np.clip(INPUT_HEIGHT * aspect_ratio, MIN_INPUT_WIDTH, MAX_INPUT_WIDTH))
     return warp_quadrilateral(photo, corners, width, INPUT_HEIGHT)
+
+
+def _fold_case(output: NDArray[np.float32]) -> NDArray[np.float32]:
+    """Add each lowercase letter's probability to its capital's, so that case lowers no score."""
+    probabilities, lowercase = np.hsplit(output, [1 + len(ALPHABET)])
+    probabilities[:, 1 : 1 + len(string.ascii_uppercase)] += lowercase
+    return probabilities.clip(max=1)
 
 
 def _restrict_alphabet(model: onnx.ModelProto) -> None:

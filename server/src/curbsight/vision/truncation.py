@@ -8,40 +8,48 @@ from curbsight.vision.content import PanelContent
 from curbsight.vision.geometry import Rectangle
 from curbsight.vision.rectification import PoleView
 
+# Visibility is sampled on a grid with this many points a side.
 GRID_SIZE = 12
-# In pixels of the view: a panel that ends this near the photo's edge touches it.
-EDGE_TOLERANCE = 5
+# A panel reaches the photo's edge if about half of the points on one of its sides are outside.
+MIN_PANEL_VISIBILITY = 0.96
 # A text box has a margin, so its characters are whole while this much of it is in the photo.
-MIN_TEXT_VISIBILITY = 0.75
+MIN_TEXT_VISIBILITY = 0.7
+# A short plate whose text all scores higher, such as a zone number, is whole.
+MIN_WHOLE_TEXT_SCORE = 0.9
 # In widths of the neighboring sign. A shorter stub may be a bracket; a longer one is a whole sign.
 MIN_STUB_LENGTH = 0.15
 MAX_STUB_LENGTH = 0.7
 MAX_STUB_GAP = 0.25
-MIN_STUB_OVERLAP = 0.5
+MIN_STUB_OVERLAP = 0.6
 
 
 def is_cut_off(panel: PanelContent, panels: Sequence[PanelContent], view: PoleView) -> bool:
     """Return whether the photo's edge cuts the text of `panel`, or leaves only a stub of it."""
-    if _measure_visibility(panel.rectangle.add_margin(EDGE_TOLERANCE, EDGE_TOLERANCE), view) == 1:
+    if _measure_visibility(panel.rectangle, view) > MIN_PANEL_VISIBILITY:
         return False
-    has_cut_text = panel.parking_word_count > 0 and any(
+    neighbors = [
+        other.rectangle
+        for other in panels
+        if other.parking_word_count and _is_stub(panel.rectangle, other.rectangle)
+    ]
+    if not panel.parking_word_count:
+        score = min((phrase.score for phrase in panel.phrases), default=0)
+        return bool(neighbors) and score < MIN_WHOLE_TEXT_SCORE
+    # The parser notices a lost heading, but not lines that are lost from the bottom.
+    is_lower_stub = any(panel.rectangle.top > neighbor.center_y for neighbor in neighbors)
+    return is_lower_stub or any(
         _measure_visibility(phrase.rectangle, view) < MIN_TEXT_VISIBILITY
         for phrase in panel.phrases
-    )
-    return has_cut_text or any(
-        _is_stub(panel.rectangle, other.rectangle)
-        for other in panels
-        if other is not panel and other.parking_word_count
     )
 
 
 def _is_stub(panel: Rectangle, sign: Rectangle) -> bool:
     """Return whether `panel` is the near end of a plate that is mounted next to `sign`."""
-    negative_gap, overlap = sorted((panel.measure_overlap_x(sign), panel.measure_overlap_y(sign)))
+    overlaps = (panel.measure_overlap_x(sign), panel.measure_overlap_y(sign))
     return (
         MIN_STUB_LENGTH < min(panel.width, panel.height) / sign.width < MAX_STUB_LENGTH
-        and abs(negative_gap) < MAX_STUB_GAP * sign.width
-        and overlap > MIN_STUB_OVERLAP * max(panel.width, sign.width)
+        and abs(min(overlaps)) < MAX_STUB_GAP * sign.width
+        and max(overlaps) > MIN_STUB_OVERLAP * max(panel.width, sign.width)
     )
 
 
