@@ -21,7 +21,7 @@ from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.orm import DeclarativeBase, declared_attr
 
 CONNECT_TIMEOUT_SECONDS = 5
-# Frees a thread whose server vanished without closing the connection.
+# Releases a thread whose server stopped responding without closing the connection.
 STATEMENT_TIMEOUT_SECONDS = 30
 POOL_SIZE = 10
 MAX_ENUM_VALUE_LENGTH = 32
@@ -83,6 +83,8 @@ def create_database_engine(database_url: str) -> Engine:
         # A read that follows a row lock must see what the lock's previous holder committed.
         isolation_level="READ COMMITTED",
         pool_size=POOL_SIZE,
+        # An overflow connection closes after use, and opening one costs more CPU than a request.
+        max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
     )

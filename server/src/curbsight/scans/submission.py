@@ -25,24 +25,30 @@ from curbsight.users.locking import lock_user
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 # An earlier takenAt comes from a clock that was never set.
 MIN_TAKEN_AT = datetime(2001, 1, 2, tzinfo=UTC)
-# Bounds the memory of decoding, and leaves the shared thread pool to other requests.
-MAX_CONCURRENT_DECODES = 2
+# Bounds the memory of decoding, and keeps threads and connections available to other requests.
+MAX_CONCURRENT_UPLOADS = 2
 
-_decode_limiter = CapacityLimiter(MAX_CONCURRENT_DECODES)
+_upload_limiter = CapacityLimiter(MAX_CONCURRENT_UPLOADS)
 
 
 async def submit_scan(services: Services, user_id: UUID, upload: ScanUpload) -> ScanDetail:
     _validate_upload(upload, services.clock())
-    if not await to_thread.run_sync(_resume_scan, services, user_id, upload.id):
-        await to_thread.run_sync(
-            services.rate_limiter.count_request,
-            services.settings.upload_limit_per_user,
-            f"upload:{user_id}",
-        )
-        scan = await _store_scan(services, user_id, upload)
-        if scan is not None:
-            await to_thread.run_sync(_enqueue_scan, services, scan)
+    async with _upload_limiter:
+        await _accept_upload(services, user_id, upload)
     return await wait_for_result(services, user_id, upload.id)
+
+
+async def _accept_upload(services: Services, user_id: UUID, upload: ScanUpload) -> None:
+    if await to_thread.run_sync(_resume_scan, services, user_id, upload.id):
+        return
+    await to_thread.run_sync(
+        services.rate_limiter.count_request,
+        services.settings.upload_limit_per_user,
+        f"upload:{user_id}",
+    )
+    scan = await _store_scan(services, user_id, upload)
+    if scan is not None:
+        await to_thread.run_sync(_enqueue_scan, services, scan)
 
 
 def _validate_upload(upload: ScanUpload, now: datetime) -> None:
@@ -76,8 +82,8 @@ def _find_accepted_scan(session: Session, user_id: UUID, scan_id: UUID) -> Scan 
 
 
 async def _store_scan(services: Services, user_id: UUID, upload: ScanUpload) -> Scan | None:
-    """Store both the photo and the row, or neither. None means that a parallel repeat won."""
-    photo = await to_thread.run_sync(convert_upload, upload.photo, limiter=_decode_limiter)
+    """Store both the photo and the row, or neither if a parallel repeat committed first."""
+    photo = await to_thread.run_sync(convert_upload, upload.photo)
     photo_path = generate_photo_path()
     scan = None
     try:
