@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 from functools import partial
+from math import inf
 from uuid import uuid4
 
 import pytest
@@ -52,6 +53,7 @@ def settings(run_settings, tmp_path):
             "redis_key_prefix": f"{run_settings.redis_key_prefix}{uuid4().hex}:",
             "photo_directory": tmp_path / "photos",
             "scan_wait_seconds": 0,
+            "recovery_interval_seconds": inf,
         }
     )
 

@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+import anyio
 from fastapi import APIRouter, FastAPI
 
 from curbsight.access_log import redact_access_log
@@ -14,6 +15,7 @@ from curbsight.errors import ErrorCode, describe_errors
 from curbsight.health import router as health_router
 from curbsight.reminders.router import router as reminders_router
 from curbsight.scans.progress_router import router as progress_router
+from curbsight.scans.recovery import run_recovery_loop
 from curbsight.scans.router import router as scans_router
 from curbsight.services import Services
 from curbsight.subscriptions.router import router as subscriptions_router
@@ -55,13 +57,17 @@ def create_routed_app() -> FastAPI:
             ErrorCode.INVALID_REQUEST, ErrorCode.REQUEST_TOO_LARGE, ErrorCode.SERVICE_UNAVAILABLE
         ),
         generate_unique_id_function=lambda route: route.name,
-        lifespan=_manage_connections,
+        lifespan=_manage_lifespan,
     )
     app.include_router(router)
     return app
 
 
 @asynccontextmanager
-async def _manage_connections(app: FastAPI) -> AsyncIterator[None]:
-    yield
-    await app.state.services.progress_channel.close_connections()
+async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    services: Services = app.state.services
+    async with anyio.create_task_group() as task_group:
+        task_group.start_soon(run_recovery_loop, services)
+        yield
+        task_group.cancel_scope.cancel()
+    await services.progress_channel.close_connections()

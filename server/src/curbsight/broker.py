@@ -16,9 +16,8 @@ MODEL_LOAD_TIMEOUT_SECONDS = 120
 class TaskPriority(IntEnum):
     """The Redis transport serves the lowest number first, in steps of 3."""
 
-    RECOVERY = 0
-    PREMIUM = 3
-    STANDARD = 6
+    PREMIUM = 0
+    STANDARD = 3
 
 
 def create_celery_app(settings: Settings) -> Celery:

@@ -63,6 +63,7 @@ class Settings(DatabaseSettings):
 
     # How long POST /scans waits for the verdict before it answers 202. The app waits 30 s.
     scan_wait_seconds: float = Field(default=20, ge=0)
+    recovery_interval_seconds: float = Field(default=5, gt=0)
 
     reader_thread_count: int = Field(default=1, ge=1)
 

@@ -9,14 +9,13 @@ from celery.schedules import crontab
 from celery.signals import worker_process_init
 
 from curbsight.auth.service import purge_expired_credentials
-from curbsight.broker import ANALYZE_SCAN_TASK, TaskPriority, create_celery_app
-from curbsight.scans import analysis, recovery, retention
+from curbsight.broker import ANALYZE_SCAN_TASK, create_celery_app
+from curbsight.scans import analysis, retention
 from curbsight.services import Services
 from curbsight.subscriptions.refresh import refresh_due_subscriptions
 from curbsight.users.deletion import erase_deleted_accounts
 
 ANALYSIS_TIME_LIMIT_SECONDS = 60
-RECOVERY_INTERVAL_SECONDS = 5
 SUBSCRIPTION_REFRESH_INTERVAL_SECONDS = 60
 ACCOUNT_DELETION_SCHEDULE = crontab(minute="*/15")
 # In UTC: night in North America.
@@ -38,10 +37,6 @@ def create_worker_app(
     def analyze_scan(scan_id: UUID) -> None:
         analysis.analyze_scan(services, get_sign_reader(), scan_id)
 
-    @app.task(name="recover_stalled_scans", shared=False)
-    def recover_stalled_scans() -> None:
-        recovery.recover_stalled_scans(services)
-
     @app.task(name="refresh_subscriptions", shared=False)
     def refresh_subscriptions() -> None:
         refresh_due_subscriptions(services)
@@ -56,12 +51,6 @@ def create_worker_app(
         retention.purge_expired_scans(services)
         retention.purge_orphaned_photos(services)
 
-    app.add_periodic_task(
-        RECOVERY_INTERVAL_SECONDS,
-        recover_stalled_scans.s(),
-        priority=TaskPriority.RECOVERY,
-        expires=RECOVERY_INTERVAL_SECONDS,
-    )
     app.add_periodic_task(
         SUBSCRIPTION_REFRESH_INTERVAL_SECONDS,
         refresh_subscriptions.s(),

@@ -6,6 +6,7 @@ These fixtures replace the in-process ones of the same name.
 import socket
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
+from math import inf
 from uuid import uuid4
 
 import pytest
@@ -24,6 +25,7 @@ from tests.support.servers import LOOPBACK_HOST, TIMEOUT_SECONDS, run_api
 def settings():
     with create_temporary_settings() as settings:
         settings.scan_wait_seconds = TIMEOUT_SECONDS
+        settings.recovery_interval_seconds = inf
         yield settings
 
 
@@ -105,6 +107,6 @@ def executor():
 
 @pytest.fixture
 def run_recovery(services):
-    """Runs the periodic recovery task as if STALL_TIMEOUT had passed."""
+    """Runs one recovery pass as if STALL_TIMEOUT had passed."""
     later_services = replace(services, clock=lambda: get_system_time() + STALL_TIMEOUT)
     return lambda: recover_stalled_scans(later_services)

@@ -2,14 +2,17 @@ import sys
 from unittest.mock import patch
 
 import pytest
+from fastapi.testclient import TestClient
 from kombu.exceptions import OperationalError
 
+from curbsight.api import create_app
 from curbsight.scans.recovery import (
     MAX_ANALYSIS_DURATION,
     MAX_ATTEMPT_COUNT,
     STALL_TIMEOUT,
     recover_stalled_scans,
 )
+from tests.support.servers import POLL_INTERVAL_SECONDS, wait_until
 
 
 def test_scan_whose_message_was_lost_is_queued_again(account, services, clock, paused_queue):
@@ -72,3 +75,26 @@ def test_overdue_scan_fails_and_releases_its_quota(account, services, clock):
 
     assert account.get_scan(scan["id"])["failureReason"] == "server_error"
     assert account.get_usage()["remaining"] == 3
+
+
+@pytest.mark.usefixtures("paused_queue")
+def test_repeated_upload_does_not_postpone_the_timeout(account, services, clock):
+    scan = account.create_scan()
+    clock.now += MAX_ANALYSIS_DURATION
+    account.create_scan(scan_id=scan["id"])
+
+    recover_stalled_scans(services)
+
+    assert account.get_scan(scan["id"])["failureReason"] == "server_error"
+
+
+@pytest.mark.usefixtures("paused_queue")
+def test_api_process_fails_an_overdue_scan_without_a_worker(account, services, settings, clock):
+    scan = account.create_scan()
+    clock.now += MAX_ANALYSIS_DURATION
+    settings.recovery_interval_seconds = POLL_INTERVAL_SECONDS
+
+    with TestClient(create_app(services)):
+        wait_until(lambda: account.get_scan(scan["id"])["status"] != "analyzing")
+
+    assert account.get_scan(scan["id"])["failureReason"] == "server_error"

@@ -59,7 +59,7 @@ class Scan(Base):
 
     status: Mapped[ScanStatus] = mapped_column(default=ScanStatus.ANALYZING)
     failure_reason: Mapped[FailureReason | None]
-    # The time of the latest upload, including repeats.
+    # When the photo was uploaded or, once the scan is finished, when the upload was last repeated.
     uploaded_at: Mapped[datetime]
     # How many times a worker has started to read the photo.
     attempt_count: Mapped[int] = mapped_column(default=0)

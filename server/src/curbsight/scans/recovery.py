@@ -3,6 +3,8 @@
 import logging
 from datetime import timedelta
 
+import anyio
+from anyio import to_thread
 from sqlalchemy import select
 
 from curbsight.scans.models import Scan
@@ -11,12 +13,23 @@ from curbsight.services import Services
 
 logger = logging.getLogger(__name__)
 
-# A scan that is merely slow is also queued again; the second message then finds nothing to do.
+# A slow scan is also queued again; the duplicate message has no effect once the scan is finished.
 STALL_TIMEOUT = timedelta(seconds=10)
 # Stops a photo that crashes its worker from crashing every worker in turn.
 MAX_ATTEMPT_COUNT = 3
+# Bounds how long a scan that no worker reads can hold a part of its user's quota.
 MAX_ANALYSIS_DURATION = timedelta(minutes=5)
 BATCH_SIZE = 500
+
+
+async def run_recovery_loop(services: Services) -> None:
+    """Runs in every API process, so that scans time out even if no worker is running."""
+    while True:
+        await anyio.sleep(services.settings.recovery_interval_seconds)
+        try:
+            await to_thread.run_sync(recover_stalled_scans, services)
+        except Exception:
+            logger.exception("The recovery of stalled scans failed")
 
 
 def recover_stalled_scans(services: Services) -> None:
