@@ -7,8 +7,8 @@ from random import Random
 import cv2
 import torch
 
-from training.classifier_training import train_classifier
-from training.locator_training import train_locator
+from training.models.classifier import train_classifier
+from training.models.locator import train_locator
 
 SEED = 1
 TRAINERS = {"locator": train_locator, "classifier": train_classifier}

@@ -10,7 +10,7 @@ from numpy.typing import NDArray
 from PIL import Image
 
 from curbsight.signs.panel import SymbolKind
-from curbsight.vision.geometry import Rectangle
+from curbsight.vision.geometry import Points, Rectangle, enclose_points
 from training.rendering.colors import Color
 
 Size = tuple[int, int]
@@ -23,15 +23,19 @@ class RegionKind(StrEnum):
     PANEL = auto()
 
 
+# None marks a distractor: a logo, icon or sticker that resembles a symbol.
+AnnotationKind = SymbolKind | RegionKind | None
+
+
 @dataclass(frozen=True)
 class Annotation:
-    kind: SymbolKind | RegionKind
+    kind: AnnotationKind
     # A convex polygon as rows of x and y. Until it is clipped, 4 corners clockwise from top left.
-    corners: NDArray[np.float64]
+    corners: Points
 
     @property
     def bounds(self) -> Rectangle:
-        return Rectangle(*self.corners.min(axis=0), *self.corners.max(axis=0))
+        return enclose_points(self.corners)
 
 
 @dataclass(frozen=True)
@@ -39,10 +43,12 @@ class Layer:
     image: Image.Image
     annotations: tuple[Annotation, ...] = ()
 
+    def get_annotations(self, *kinds: AnnotationKind) -> list[Annotation]:
+        return [annotation for annotation in self.annotations if annotation.kind in kinds]
 
-def get_corners(size: Size) -> NDArray[np.float64]:
-    width, height = size
-    return np.array([(0, 0), (width, 0), (width, height), (0, height)], dtype=np.float64)
+
+def get_corners(size: Size) -> Points:
+    return Rectangle(0, 0, *size).corners
 
 
 def create_translation(x: float, y: float) -> Homography:
@@ -55,7 +61,7 @@ def colorize_mask(mask: Image.Image, color: Color) -> Layer:
     return Layer(image)
 
 
-def annotate_layer(layer: Layer, kind: SymbolKind | RegionKind) -> Layer:
+def annotate_layer(layer: Layer, kind: AnnotationKind) -> Layer:
     return Layer(layer.image, (*layer.annotations, Annotation(kind, get_corners(layer.image.size))))
 
 

@@ -26,8 +26,10 @@ def sample_arrow(kind: SymbolKind, length: int, style: Style, random: Random) ->
 
 
 def _sample_shape(kind: SymbolKind, length: int, random: Random) -> ArrowShape:
-    max_head_width = length * (0.3 if kind is SymbolKind.DOUBLE_ARROW else 0.75)
-    head_width = max(MIN_HEAD_WIDTH, min(length**0.5 * random.uniform(1.5, 4.4), max_head_width))
+    max_head_width = length * (0.3 if kind is SymbolKind.DOUBLE_ARROW else 1)
+    head_width = max(
+        MIN_HEAD_WIDTH, min(length**0.5 * random.triangular(1.3, 5.6, 2.6), max_head_width)
+    )
     head_length_ratio = min(random.triangular(0.5, 1.6, 0.8), 0.65 * length / head_width)
     is_chevron = random.random() < 0.15
     notch_range = (0.35, 0.55) if is_chevron else (-0.15, 0.3)
@@ -35,7 +37,7 @@ def _sample_shape(kind: SymbolKind, length: int, random: Random) -> ArrowShape:
         length=length,
         head_width=round(head_width),
         head_length_ratio=head_length_ratio,
-        shaft_width_ratio=random.uniform(0.13, 0.3 if is_chevron else 0.52),
+        shaft_width_ratio=random.uniform(0.1, 0.3 if is_chevron else 0.52),
         notch_ratio=head_length_ratio * max(0, random.uniform(*notch_range)),
         barb_ratio=head_length_ratio * (0.38 if is_chevron else random.uniform(0, 0.12)),
     )

@@ -1,4 +1,4 @@
-"""Random street-like backgrounds: sky, facades, foliage, branches and shop lettering."""
+"""Random street-like backgrounds: sky, facades, trees, wires, clutter and shop lettering."""
 
 from itertools import product
 from random import Random
@@ -29,7 +29,16 @@ LEAF_GREEN: Color = (105, 140, 60)
 def sample_background(size: Size, random: Random) -> Image.Image:
     base_color = random.choice([SKY_BLUE, DEEP_SKY_BLUE, WHITE, BLACK, sample_color(random)])
     image = sample_texture(size, base_color, random.randint(2, 8), random)
-    painters = [_draw_facade, _draw_facade, _draw_foliage, _draw_branches, _draw_lettering]
+    painters = [
+        _draw_facade,
+        _draw_facade,
+        _draw_foliage,
+        _draw_branches,
+        _draw_wires,
+        _draw_clutter,
+        _draw_clutter,
+        _draw_lettering,
+    ]
     for draw_feature in random.choices(painters, k=random.randint(0, 5)):
         draw_feature(image, random)
     return image
@@ -46,7 +55,7 @@ def _draw_facade(image: Image.Image, random: Random) -> None:
     wall_color = random.choice([BRICK_RED, SANDSTONE, GRAY, WHITE, sample_color(random)])
     wall = Image.new("RGBA", (width, height), jitter_color(wall_color, random, 0.5))
     draw = ImageDraw.Draw(wall)
-    step_x, step_y = (round(image.width * 2 ** random.uniform(-4.2, -0.7)) for _ in range(2))
+    step_x, step_y = (round(image.width * 2 ** random.uniform(-4.5, 0)) for _ in range(2))
     coverage = random.choice([0.9, random.uniform(0.4, 0.9)])
     cell_color = random.choice([BRICK_RED, BLACK, wall_color, sample_color(random)])
     frame_color, frame_width = sample_color(random), random.randint(0, 3)
@@ -81,6 +90,34 @@ def _draw_branches(image: Image.Image, random: Random) -> None:
         x, y = random.uniform(0, image.width), random.uniform(0, image.height)
         points = [(random.gauss(x, step), random.gauss(y, step)) for _ in range(3)]
         draw.line(points, color, random.choice([1, 1, 1, 2, 3, 6]))
+
+
+def _draw_wires(image: Image.Image, random: Random) -> None:
+    draw = ImageDraw.Draw(image)
+    color, thickness = sample_color(random), random.randint(1, 6)
+    rise = random.gauss(0, 0.2) * image.width
+    for y in range(random.randrange(image.height), image.height, random.randint(12, 70)):
+        draw.line((0, y, image.width, y + rise), color, thickness)
+
+
+def _draw_clutter(image: Image.Image, random: Random) -> None:
+    """Draw overlapping shapes of all sizes, which approximate cars and street furniture."""
+    draw = ImageDraw.Draw(image, "RGBA")
+    palette = [BLACK, WHITE, *(sample_color(random) for _ in range(4))]
+    center_y = random.uniform(0, image.height)
+    for _ in range(random.randint(10, 160)):
+        x, y = random.uniform(-20, image.width), random.gauss(center_y, image.height / 4)
+        width, height = (image.width * 2 ** random.uniform(-6.5, -1.3) for _ in range(2))
+        color = (*random.choice(palette), random.randint(120, 255))
+        shape = random.choice(["ellipse", "rectangle", "polygon"])
+        if shape == "ellipse":
+            draw.ellipse((x, y, x + width, y + height), color, random.choice(palette))
+        elif shape == "rectangle":
+            draw.rectangle((x, y, x + width, y + height), color)
+        else:
+            draw.polygon(
+                [(random.gauss(x, width), random.gauss(y, height)) for _ in range(4)], color
+            )
 
 
 def _draw_lettering(image: Image.Image, random: Random) -> None:

@@ -7,8 +7,10 @@ from training.rendering.colors import BLACK, GREEN, RED
 from training.rendering.layer import (
     Layer,
     RegionKind,
+    Size,
     annotate_layer,
     build_column,
+    build_row,
     composite_layers,
 )
 from training.rendering.pictograms import render_rectangle
@@ -16,13 +18,21 @@ from training.synthesis.rows import (
     sample_arrow_row,
     sample_band_row,
     sample_boxed_word_row,
+    sample_caption,
     sample_hours_row,
     sample_pictogram_row,
+    sample_single_arrow_row,
+    sample_table_row,
     sample_text_row,
 )
 from training.synthesis.style import Style, fade_color, sample_option
 
-BODY_ROW_WEIGHTS = {sample_text_row: 16, sample_hours_row: 4, sample_band_row: 1}
+BODY_ROW_WEIGHTS = {
+    sample_text_row: 30,
+    sample_hours_row: 10,
+    sample_band_row: 2,
+    sample_table_row: 1,
+}
 
 
 def sample_panel(width: int, inset: int, style: Style, random: Random) -> Layer:
@@ -31,7 +41,22 @@ def sample_panel(width: int, inset: int, style: Style, random: Random) -> Layer:
     return build_panel(legend, (width, legend.image.height + 2 * inset), style)
 
 
-def build_panel(legend: Layer, size: tuple[int, int], style: Style) -> Layer:
+def sample_wide_panel(width: int, inset: int, style: Style, random: Random) -> Layer:
+    """Sample the Australian layout: a heading above an arrow, with the hours beside them."""
+    column_width = width // 2 - inset - 6
+    sample_heading = random.choice([sample_pictogram_row, sample_band_row, sample_text_row])
+    columns = [
+        build_column([sample_row(column_width, style, random) for sample_row in samplers], gap=6)
+        for samplers in (
+            (sample_heading, sample_single_arrow_row),
+            (sample_hours_row, sample_caption),
+        )
+    ]
+    legend = build_row(random.sample(columns, 2), gap=6, alignment=random.uniform(0, 0.5))
+    return build_panel(legend, (width, legend.image.height + 2 * inset + 12), style)
+
+
+def build_panel(legend: Layer, size: Size, style: Style) -> Layer:
     position = ((size[0] - legend.image.width) // 2, (size[1] - legend.image.height) // 2)
     placements = [(render_rectangle(size, style.background), (0, 0)), (legend, position)]
     return annotate_layer(composite_layers(size, placements), RegionKind.PANEL)
@@ -40,7 +65,7 @@ def build_panel(legend: Layer, size: tuple[int, int], style: Style) -> Layer:
 def sample_legend(width: int, style: Style, random: Random) -> Layer:
     header = _sample_header(width, style, random)
     body = _sample_body(width - random.randint(8, 26), _vary_foreground(style, random), random)
-    footer = [sample_band_row(width, style, random)] if random.random() < 0.14 else []
+    footer = [sample_band_row(width, style, random)] if random.random() < 0.17 else []
     top_margin, bottom_margin = (_create_spacer(random.triangular(1, 32, 3)) for _ in range(2))
     return build_column([*header, top_margin, body, bottom_margin, *footer])
 
@@ -50,7 +75,9 @@ def _sample_header(width: int, style: Style, random: Random) -> list[Layer]:
     if random.random() < 0.27:
         rows.append(sample_boxed_word_row(width, style, random))
         if random.random() < 0.4:
-            rows.append(render_rectangle((width, random.randint(2, 7)), style.foreground))
+            rows.append(
+                render_rectangle((width, round(random.triangular(2, 18, 3))), style.foreground)
+            )
     return rows
 
 
@@ -68,7 +95,7 @@ def _sample_body(width: int, style: Style, random: Random) -> Layer:
         rows.append(sample_arrow_row(width, style, random))
     if random.random() < 0.15:
         rows.append(sample_text_row(width, style, random))
-    gap = round(random.triangular(-1, 26, 7))
+    gap = round(random.triangular(-2, 26, 4))
     return build_column(rows, gap, alignment=0 if random.random() < 0.15 else 0.5)
 
 

@@ -1,12 +1,19 @@
-"""Random pictograms, and the distractors that resemble them but have no annotation."""
+"""Random pictograms, and the distractors that resemble them."""
 
 from random import Random
 
-from PIL import ImageFilter, ImageOps
+from PIL import Image, ImageDraw, ImageFilter, ImageOps
 
 from curbsight.signs.panel import SymbolKind
 from training.rendering.colors import BLACK, BLUE, GREEN, RED, WHITE, Color, jitter_color
-from training.rendering.layer import Layer, annotate_layer, center_layers, fit_layer, resize_layer
+from training.rendering.layer import (
+    Layer,
+    annotate_layer,
+    center_layers,
+    colorize_mask,
+    fit_layer,
+    resize_layer,
+)
 from training.rendering.pictograms import (
     DIAMETER,
     WHEELCHAIR_ICON,
@@ -32,34 +39,34 @@ DISTRACTOR_ICONS = {
     "taxi": 0xF1BA,
     "truck": 0xF0D1,
 }
-TURN_ICONS = {"left": 0xF3E5, "right": 0xF064, "ahead": 0xF3BF, "back": 0xF2EA}
 DISTRACTOR_CHARACTERS = "PPPP1122345ABDEFGNRSUZ"
 
 
 def sample_pictogram(style: Style, random: Random) -> Layer:
     weights = {
-        _sample_no_parking: 38,
-        _sample_broom: 4,
-        _sample_no_stopping: 10,
-        _sample_clearway: 5,
-        _sample_wheelchair: 11,
-        _sample_other_prohibition: 7,
-        _sample_ringed_letter: 8,
-        _sample_letter_tile: 7,
-        _sample_icon: 10,
+        (SymbolKind.NO_PARKING, _sample_no_parking): 36,
+        (SymbolKind.BROOM, _sample_broom): 4,
+        (SymbolKind.NO_STOPPING, _sample_no_stopping): 9,
+        (SymbolKind.NO_STOPPING, _sample_clearway): 4,
+        (SymbolKind.WHEELCHAIR, _sample_wheelchair): 9,
+        (None, _sample_no_turn): 6,
+        (None, _sample_other_prohibition): 5,
+        (None, _sample_ringed_letter): 7,
+        (None, _sample_letter_tile): 8,
+        (None, _sample_icon): 12,
     }
-    return sample_option(weights, random)(style, random)
+    kind, sample_layer = sample_option(weights, random)
+    return annotate_layer(sample_layer(style, random), kind)
 
 
 def _sample_no_parking(style: Style, random: Random) -> Layer:
     letter = _sample_letter("P", random.choice([BLACK, BLACK, BLACK, RED]), style, random)
-    return annotate_layer(_add_prohibition(letter, style, random), SymbolKind.NO_PARKING)
+    return _add_prohibition(letter, style, random)
 
 
 def _sample_broom(style: Style, random: Random) -> Layer:
     letter = _sample_letter("P", random.choice([BLACK, RED]), style, random)
-    pictogram = _add_prohibition(letter, style, random, has_bristles=True)
-    return annotate_layer(pictogram, SymbolKind.BROOM)
+    return _add_prohibition(letter, style, random, has_bristles=True)
 
 
 def _sample_no_stopping(style: Style, random: Random) -> Layer:
@@ -67,14 +74,14 @@ def _sample_no_stopping(style: Style, random: Random) -> Layer:
         subject = _sample_letter("S", BLACK, style, random)
     else:
         subject = _shrink_layer(render_octagon(jitter_color(BLACK, random)), random)
-    return annotate_layer(_add_prohibition(subject, style, random), SymbolKind.NO_STOPPING)
+    return _add_prohibition(subject, style, random)
 
 
 def _sample_clearway(style: Style, random: Random) -> Layer:
     size = (round(DIAMETER * random.uniform(0.85, 1)), DIAMETER)
     tile = render_rectangle(size, jitter_color(RED, random), DIAMETER * random.uniform(0.2, 0.36))
     letter = _sample_letter("C", WHITE, style, random)
-    return annotate_layer(center_layers([tile, letter]), SymbolKind.NO_STOPPING)
+    return center_layers([tile, letter])
 
 
 def _sample_wheelchair(style: Style, random: Random) -> Layer:
@@ -82,18 +89,32 @@ def _sample_wheelchair(style: Style, random: Random) -> Layer:
     icon = render_icon(WHEELCHAIR_ICON, WHITE if has_tile else style.foreground)
     # The font's strokes are thicker than those on most signs.
     image = _shrink_layer(icon, random).image.filter(
-        ImageFilter.MinFilter(random.choice([3, 5, 7]))
+        ImageFilter.MinFilter(random.choice([3, 3, 5]))
     )
     layers = [Layer(ImageOps.mirror(image) if random.random() < 0.15 else image)]
     if has_tile:
         color = fade_color(BLUE, WHITE, random)
         layers.insert(0, render_rectangle((DIAMETER, DIAMETER), color, random.uniform(0, 20)))
-    return annotate_layer(center_layers(layers), SymbolKind.WHEELCHAIR)
+    return center_layers(layers)
+
+
+def _sample_no_turn(style: Style, random: Random) -> Layer:
+    mask = Image.new("L", (100, 100))
+    draw = ImageDraw.Draw(mask)
+    left_turn = ([(84, 100), (84, 38), (72, 24), (30, 24)], [(0, 24), (36, 0), (36, 48)])
+    u_turn = (
+        [(84, 100), (84, 28), (68, 10), (42, 10), (26, 28), (26, 70)],
+        [(2, 64), (50, 64), (26, 100)],
+    )
+    shaft, head = random.choice([left_turn, left_turn, u_turn])
+    draw.line(shaft, fill=255, width=random.randint(14, 24), joint="curve")
+    draw.polygon(head, fill=255)
+    arrow = colorize_mask(random.choice([mask, ImageOps.mirror(mask)]), jitter_color(BLACK, random))
+    return _add_prohibition(_shrink_layer(arrow, random, max_ratio=0.62), style, random)
 
 
 def _sample_other_prohibition(style: Style, random: Random) -> Layer:
-    icons = random.choice([DISTRACTOR_ICONS, TURN_ICONS])
-    icon = render_icon(random.choice(list(icons.values())), jitter_color(BLACK, random))
+    icon = render_icon(random.choice(list(DISTRACTOR_ICONS.values())), jitter_color(BLACK, random))
     return _add_prohibition(_shrink_layer(icon, random), style, random)
 
 
@@ -140,6 +161,6 @@ def _add_prohibition(
     return center_layers([disk, render_ring(color, thickness), *random.sample([subject, slash], 2)])
 
 
-def _shrink_layer(layer: Layer, random: Random) -> Layer:
-    extent = DIAMETER * random.uniform(0.58, 0.82)
+def _shrink_layer(layer: Layer, random: Random, max_ratio: float = 0.82) -> Layer:
+    extent = DIAMETER * max_ratio * random.uniform(0.7, 1)
     return fit_layer(layer, extent, extent)

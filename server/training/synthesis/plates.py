@@ -16,7 +16,7 @@ from training.rendering.layer import (
 )
 from training.rendering.pictograms import render_outline, render_rectangle
 from training.rendering.text import render_text
-from training.synthesis.panels import build_panel, sample_legend, sample_panel
+from training.synthesis.panels import build_panel, sample_legend, sample_panel, sample_wide_panel
 from training.synthesis.rows import sample_arrow_row
 from training.synthesis.style import Style, sample_option, sample_style
 from training.synthesis.wear import add_wear
@@ -32,7 +32,8 @@ def sample_plate(random: Random) -> Layer:
     inset = random.randint(1, 9)
     radius = random.uniform(2, 28)
     layout_weights = {
-        sample_panel: 72,
+        sample_panel: 68,
+        sample_wide_panel: 4,
         _sample_stacked_panels: 17,
         _sample_panel_columns: 7,
         _sample_arrow_panel: 4,
@@ -49,7 +50,8 @@ def sample_plate(random: Random) -> Layer:
 
 def _sample_stacked_panels(width: int, inset: int, style: Style, random: Random) -> Layer:
     styles = [random.choice([style, sample_style(random)]) for _ in range(random.randint(2, 3))]
-    panels = [sample_panel(width, inset, panel_style, random) for panel_style in styles]
+    sample_layout = random.choice([sample_panel, sample_panel, sample_wide_panel])
+    panels = [sample_layout(width, inset, panel_style, random) for panel_style in styles]
     if random.random() < 0.6:
         return _draw_dividers(build_column(panels), style, random)
     radius = random.uniform(4, 20)
@@ -85,7 +87,7 @@ def _draw_dividers(face: Layer, style: Style, random: Random) -> Layer:
     image = face.image.copy()
     draw = ImageDraw.Draw(image)
     color, thickness = random.choice([style.foreground, BLACK]), random.randint(2, 5)
-    for panel in (item for item in face.annotations if item.kind is RegionKind.PANEL):
+    for panel in face.get_annotations(RegionKind.PANEL):
         (left, top), _, (right, bottom), _ = panel.corners
         if top > 0:
             draw.line((left, top, right, top), color, thickness)

@@ -1,11 +1,13 @@
 """The random rows of a panel's legend. Each is at most `width` pixels wide."""
 
+from pathlib import Path
 from random import Random
 
 from curbsight.signs.panel import SymbolKind
 from training.rendering.arrows import ArrowShape, render_arrow
 from training.rendering.layer import (
     Layer,
+    annotate_layer,
     build_column,
     build_row,
     center_layers,
@@ -18,63 +20,7 @@ from training.synthesis.arrows import sample_arrow
 from training.synthesis.pictograms import sample_pictogram
 from training.synthesis.style import Style, sample_option
 
-PHRASES = [
-    "NO",
-    "NO PARKING",
-    "PARKING",
-    "STOPPING",
-    "NO STANDING",
-    "ANY",
-    "TIME",
-    "ANY TIME",
-    "TOW ZONE",
-    "TOW - AWAY",
-    "LOADING",
-    "ZONE",
-    "2 HOUR",
-    "1 HOUR",
-    "15 MIN",
-    "30 MINUTE LIMIT",
-    "HOUR",
-    "METER",
-    "TICKET",
-    "1P",
-    "2P",
-    "4P",
-    "1/2P",
-    "P",
-    "ONLY",
-    "EXCEPT SUNDAY",
-    "MON - FRI",
-    "MON – SAT",
-    "MON — FRI",
-    "SAT & SUN",
-    "TUESDAY",
-    "WEDNESDAY",
-    "THURSDAY",
-    "MONDAY THRU FRIDAY",
-    "DAILY",
-    "8AM - 6PM",
-    "7AM–9AM",
-    "4 PM TO 7 PM",
-    "10:30 A.M. - 12 NOON",
-    "11-4",
-    "6PM - MIDNIGHT",
-    "1ST & 3RD",
-    "STREET CLEANING",
-    "PERMITS EXEMPT",
-    "DISTRICT NO. 47",
-    "RESIDENT PERMIT",
-    "PICK-UP/DROP-OFF",
-    "CLEARWAY",
-    "COMMERCIAL VEHICLES",
-    "SCHOOL DAYS",
-    "APR 1 - NOV 30",
-    "PAY AT NEAREST PAY STATION",
-    "SNOW",
-    "VALET",
-    "TAXI",
-]
+PHRASES = Path(__file__).with_name("phrases.txt").read_text(encoding="utf-8").splitlines()
 BOXED_WORDS = ("NO", "NO", "NO", "1", "2", "2", "4", "15", "30")
 ARROW_WEIGHTS = {
     SymbolKind.LEFT_ARROW: 8,
@@ -107,7 +53,16 @@ def sample_hours_row(width: int, style: Style, random: Random) -> Layer:
     start_time = build_row([start, start_suffix], gap=3, alignment=1)
     end_time = build_row([end, end_suffix], gap=3, alignment=1)
     row = build_row([start_time, dash, end_time], gap=random.randint(0, 10))
-    return fit_layer(row, width, random.uniform(20, 48))
+    return fit_layer(row, width, random.uniform(20, 60))
+
+
+def sample_table_row(width: int, style: Style, random: Random) -> Layer:
+    """Sample two ruled columns of text, which belong to one panel."""
+    cell_width = width // 2 - 2
+    cells = [sample_caption(cell_width - 10, style, random) for _ in range(2)]
+    left, right = (_align_row(cell, cell_width, alignment=0.5) for cell in cells)
+    height = max(left.image.height, right.image.height) + random.randint(4, 30)
+    return build_row([left, render_rectangle((4, height), style.foreground), right])
 
 
 def sample_boxed_word_row(width: int, style: Style, random: Random) -> Layer:
@@ -120,40 +75,45 @@ def sample_boxed_word_row(width: int, style: Style, random: Random) -> Layer:
         style.typeface,
     )
     box = render_rectangle((box_width, box_height), style.foreground, random.uniform(0, 8))
-    caption = _sample_caption(width - box_width - 14, style, random)
+    caption = sample_caption(width - box_width - 14, style, random)
     row = build_row([center_layers([box, word]), caption], gap=6)
-    return align_row(row, width, alignment=0)
+    return _align_row(row, width, alignment=0)
 
 
 def sample_band_row(width: int, style: Style, random: Random) -> Layer:
     """Sample text in inverted colors on a band of the full `width`."""
-    caption = _sample_caption(width - 16, style.invert_colors(), random)
+    caption = sample_caption(width - 16, style.invert_colors(), random)
     size = (width, caption.image.height + random.randint(8, 22))
     return center_layers([render_rectangle(size, style.foreground, random.uniform(0, 8)), caption])
 
 
 def sample_pictogram_row(width: int, style: Style, random: Random) -> Layer:
     has_caption = random.random() < 0.35
-    extent = width * (random.uniform(0.17, 0.48) if has_caption else random.uniform(0.3, 0.9))
+    extent = width * (random.uniform(0.15, 0.48) if has_caption else random.uniform(0.3, 0.9))
     pictogram = fit_layer(sample_pictogram(style, random), extent, extent)
     if has_caption:
-        caption = _sample_caption(width - pictogram.image.width - 10, style, random)
+        caption = sample_caption(width - pictogram.image.width - 10, style, random)
         return build_row([pictogram, caption], gap=random.randint(2, 10))
-    return align_row(pictogram, width, random.choice([0, 0.5, 0.5]))
+    return _align_row(pictogram, width, random.choice([0, 0.5, 0.5]))
 
 
 def sample_arrow_row(width: int, style: Style, random: Random) -> Layer:
-    weights = {_sample_single_arrow_row: 44, _sample_flanked_text_row: 5, _sample_one_way_row: 1}
+    weights = {
+        sample_single_arrow_row: 36,
+        _sample_crowded_arrow_row: 9,
+        _sample_flanked_text_row: 8,
+        _sample_one_way_row: 1,
+    }
     return sample_option(weights, random)(width, style, random)
 
 
-def align_row(row: Layer, width: int, alignment: float) -> Layer:
+def _align_row(row: Layer, width: int, alignment: float) -> Layer:
     """Pad `row` to `width`. `alignment` runs from 0 (left) to 1 (right)."""
     left = round((width - row.image.width) * alignment)
     return composite_layers((width, row.image.height), [(row, (left, 0))])
 
 
-def _sample_single_arrow_row(width: int, style: Style, random: Random) -> Layer:
+def sample_single_arrow_row(width: int, style: Style, random: Random) -> Layer:
     kind = sample_option(ARROW_WEIGHTS, random)
     max_length = width * (0.4 if kind is SymbolKind.VERTICAL_ARROW else 1)
     length = max(MIN_ARROW_LENGTH, round(max_length * random.uniform(0.22, 1)))
@@ -162,7 +122,15 @@ def _sample_single_arrow_row(width: int, style: Style, random: Random) -> Layer:
     if free_width > width / 3 and random.random() < 0.25:
         parts = random.sample([row, sample_text_row(free_width, style, random)], 2)
         row = build_row(parts, gap=random.randint(4, 12))
-    return align_row(row, width, random.choice([0.5, random.random()]))
+    return _align_row(row, width, random.choice([0.5, random.random()]))
+
+
+def _sample_crowded_arrow_row(width: int, style: Style, random: Random) -> Layer:
+    """Sample an arrow that touches the small print above it."""
+    height = random.uniform(9, 18)
+    text = render_text(random.choice(PHRASES), style.foreground, height, width, style.typeface)
+    arrow = sample_single_arrow_row(round(0.75 * width), style, random)
+    return build_column([text, arrow], gap=random.randint(-4, 1))
 
 
 def _sample_flanked_text_row(width: int, style: Style, random: Random) -> Layer:
@@ -172,18 +140,18 @@ def _sample_flanked_text_row(width: int, style: Style, random: Random) -> Layer:
         sample_text_row(width - 2 * length - 12, style, random),
         sample_arrow(SymbolKind.RIGHT_ARROW, length, style, random),
     ]
-    return build_row(random.choice([parts, parts, parts[:2], parts[1:]]), random.randint(2, 6))
+    return build_row(random.choice([parts, parts, parts[:2], parts[1:]]), random.randint(0, 6))
 
 
 def _sample_one_way_row(width: int, style: Style, random: Random) -> Layer:
-    """Sample a traffic arrow with text in its shaft. It is a distractor, so has no annotation."""
+    """Sample a traffic arrow with text in its shaft. It does not count as a symbol."""
     kind = random.choice([SymbolKind.LEFT_ARROW, SymbolKind.RIGHT_ARROW])
     shape = ArrowShape(width, head_width=width // 3, head_length_ratio=0.7, shaft_width_ratio=0.55)
     arrow = Layer(render_arrow(kind, style.foreground, shape).image)
     text = render_text("ONE WAY", style.background, width / 8, 0.62 * width, style.typeface)
-    return center_layers([arrow, text])
+    return annotate_layer(center_layers([arrow, text]), None)
 
 
-def _sample_caption(width: int, style: Style, random: Random) -> Layer:
+def sample_caption(width: int, style: Style, random: Random) -> Layer:
     lines = [sample_text_row(width, style, random) for _ in range(random.choice([1, 1, 2, 2, 3]))]
     return build_column(lines, gap=random.randint(3, 9))

@@ -1,7 +1,7 @@
 """Bolts, stickers and graffiti on a plate.
 
-A covered symbol keeps its annotation, so the classifier learns to divide its probability between
-the directions that the visible part allows.
+A partly covered arrow keeps its annotation, so the classifier learns to divide its probability
+among the directions that the visible part allows.
 """
 
 from random import Random
@@ -9,13 +9,23 @@ from random import Random
 from PIL import Image, ImageDraw
 
 from curbsight.signs.panel import SymbolKind
+from curbsight.vision.geometry import Rectangle
 from training.rendering.colors import BLACK, GRAY, WHITE, jitter_color, mix_colors, sample_color
-from training.rendering.layer import Layer, Position, center_layers, composite_layers, fit_layer
-from training.rendering.pictograms import render_rectangle
-from training.synthesis.rows import sample_text_row
+from training.rendering.layer import (
+    Layer,
+    Position,
+    annotate_layer,
+    center_layers,
+    composite_layers,
+    resize_layer,
+)
+from training.rendering.pictograms import render_outline, render_rectangle
+from training.synthesis.rows import ARROW_WEIGHTS, sample_caption
 from training.synthesis.style import sample_style
 
 RUST_COLOR = (110, 62, 36)
+# Keeps a randomly placed sticker from hiding a whole symbol, which would make its label wrong.
+SYMBOL_CLEARANCE = 24
 
 
 def add_wear(face: Layer, random: Random) -> Layer:
@@ -23,24 +33,33 @@ def add_wear(face: Layer, random: Random) -> Layer:
     placements = [(face, (0, 0))]
     bolt_margin = random.uniform(8, 42)
     for y in (bolt_margin, height - bolt_margin):
-        placements.append(_place_layer(_sample_bolt(random), random.gauss(width / 2, 4), y))
-    for symbol in (item for item in face.annotations if isinstance(item.kind, SymbolKind)):
-        (left, top), _, (right, bottom), _ = symbol.corners
+        placements.append(_place_layer(sample_bolt(random), random.gauss(width / 2, 4), y))
+    for arrow in face.get_annotations(*ARROW_WEIGHTS):
+        (left, top), _, (right, bottom), _ = arrow.corners
         y = random.triangular(top, bottom)
-        if random.random() < 0.2:
-            x = random.uniform(left - 8, right + 8)
-            placements.append(_place_layer(_sample_bolt(random), x, y))
-        if right - left > width / 3 and random.random() < 0.07:
-            placements.append(
-                _place_layer(_sample_sticker(random), random.choice([left, right]), y)
+        if random.random() < 0.3:
+            x = random.choice(
+                [random.uniform(left, right), random.gauss(random.choice([left, right]), 10)]
             )
-    for _ in range(random.choice([0, 0, 0, 0, 0, 1, 1, 2])):
+            placements.append(_place_layer(sample_bolt(random), x, y))
+        if right - left > width / 3 and random.random() < 0.11:
+            placements.append(_place_layer(sample_sticker(random), random.choice([left, right]), y))
+    for _ in range(random.choice([0, 0, 0, 0, 1, 2])):
         x, y = random.uniform(0, width), random.uniform(0, height)
-        placements.append(_place_layer(_sample_sticker(random), x, y))
+        if not _is_near_symbol(face, x, y):
+            placements.append(_place_layer(annotate_layer(sample_sticker(random), None), x, y))
     worn = composite_layers(face.image.size, placements)
     if random.random() < 0.15:
         _draw_graffiti(worn.image, random)
     return worn
+
+
+def _is_near_symbol(face: Layer, x: float, y: float) -> bool:
+    surroundings = Rectangle(x, y, x, y).add_margin(SYMBOL_CLEARANCE, SYMBOL_CLEARANCE)
+    return any(
+        symbol.bounds.measure_coverage(surroundings) > 0
+        for symbol in face.get_annotations(*SymbolKind)
+    )
 
 
 def _place_layer(layer: Layer, center_x: float, center_y: float) -> tuple[Layer, Position]:
@@ -48,8 +67,8 @@ def _place_layer(layer: Layer, center_x: float, center_y: float) -> tuple[Layer,
     return layer, (round(center_x - width / 2), round(center_y - height / 2))
 
 
-def _sample_bolt(random: Random) -> Layer:
-    diameter = round(random.triangular(7, 24, 11))
+def sample_bolt(random: Random) -> Layer:
+    diameter = round(random.triangular(7, 28, 11))
     color = jitter_color(random.choice([GRAY, GRAY, WHITE, BLACK, RUST_COLOR]), random)
     return center_layers(
         [
@@ -61,13 +80,24 @@ def _sample_bolt(random: Random) -> Layer:
     )
 
 
-def _sample_sticker(random: Random) -> Layer:
+def sample_sticker(random: Random) -> Layer:
     style = sample_style(random)
-    width, height = random.randint(24, 80), random.randint(22, 60)
-    color = random.choice([style.background, sample_color(random)])
-    paper = render_rectangle((width, height), color, random.choice([0, 3, min(width, height) / 2]))
-    text = fit_layer(sample_text_row(width, style, random), 0.85 * width, 0.7 * height)
-    image = center_layers([paper, text]).image
+    height = random.randint(22, 62)
+    width = round(height * random.choice([1, random.uniform(0.8, 2.2)]))
+    radius = random.choice([0, 3, height / 2])
+    color = random.choice([style.background, style.background, sample_color(random)])
+    layers = [
+        render_rectangle((width, height), color, radius),
+        render_outline((width, height), style.foreground, radius, random.choice([0, 0, 2, 5])),
+        resize_layer(
+            sample_caption(2 * width, style, random),
+            0.85 * width,
+            random.uniform(0.4, 0.85) * height,
+        ),
+    ]
+    image = center_layers(layers).image
+    if random.random() < 0.3:
+        _draw_graffiti(image, random)
     return Layer(image.rotate(random.gauss(0, 15), Image.Resampling.BILINEAR, expand=True))
 
 

@@ -1,5 +1,6 @@
 """The second stage: classifies each candidate on a crop of the full-resolution image."""
 
+import math
 from pathlib import Path
 
 import cv2
@@ -9,6 +10,7 @@ from cv2.typing import MatLike
 from curbsight.signs.panel import Symbol, SymbolKind
 from curbsight.vision.geometry import Rectangle
 from curbsight.vision.runtime import create_session
+from curbsight.vision.warping import OUTSIDE_COLOR
 
 CLASSIFIER_PATH = Path(__file__).with_name("classifier.onnx")
 # The order of the model's outputs. One more output follows them, for "no symbol".
@@ -27,8 +29,6 @@ CROP_HEIGHT = 32
 # Context on each side, as a fraction of the candidate's size. It shows whether a shaft really
 # ends, or continues under a sticker or past the photo's edge.
 CROP_MARGIN = 0.22
-# The gray level of the area outside the photo.
-PADDING_LEVEL = 128
 
 
 class SymbolClassifier:
@@ -46,9 +46,8 @@ class SymbolClassifier:
 
 def crop_candidate(image: MatLike, candidate: Rectangle) -> MatLike:
     """Return the classifier's input for `candidate`, which may extend beyond `image`."""
-    width, height = candidate.right - candidate.left, candidate.bottom - candidate.top
-    left, top = candidate.left - CROP_MARGIN * width, candidate.top - CROP_MARGIN * height
-    size = [max(1, round(extent * (1 + 2 * CROP_MARGIN))) for extent in (width, height)]
-    translation = np.array([(1, 0, -round(left)), (0, 1, -round(top))], dtype=np.float32)
-    region = cv2.warpAffine(image, translation, size, borderValue=(PADDING_LEVEL,) * 3)
+    bounds = candidate.add_margin(CROP_MARGIN * candidate.width, CROP_MARGIN * candidate.height)
+    size = (math.ceil(bounds.width), math.ceil(bounds.height))
+    translation = np.array([(1, 0, -bounds.left), (0, 1, -bounds.top)]).round()
+    region = cv2.warpAffine(image, translation, size, borderValue=OUTSIDE_COLOR)
     return cv2.resize(region, (CROP_WIDTH, CROP_HEIGHT), interpolation=cv2.INTER_AREA)

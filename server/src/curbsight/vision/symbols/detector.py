@@ -1,4 +1,4 @@
-"""Finds the symbols, plates and panels in a rectified image of a pole."""
+"""Finds the symbols and panels in a rectified image of a pole."""
 
 from dataclasses import dataclass
 
@@ -25,14 +25,9 @@ class DetectedSymbol:
 
 @dataclass(frozen=True)
 class SymbolDetection:
-    """The maps have the image's size and hold the probability that a pixel is inside a region.
-
-    Regions exclude a margin of about 7 pixels, so that adjacent ones are separate components.
-    A plate is one sheet of metal; a panel is a plate or one division of it.
-    """
-
     symbols: tuple[DetectedSymbol, ...]
-    plate_map: MatLike
+    # For each pixel of the image, the probability that it is inside a panel. A panel excludes a
+    # margin of about 7 pixels, so that adjacent panels are separate connected components.
     panel_map: MatLike
 
 
@@ -49,12 +44,12 @@ class SymbolDetector:
         panel_map = cv2.resize(located.panel_map, (width, height))
         symbols = []
         for candidate in located.candidates:
-            if not _is_on_plate(candidate, plate_map):
+            if not _is_on_plate(candidate.rectangle, plate_map):
                 continue
-            symbol = self._classifier.classify_candidate(image, candidate)
+            symbol = self._classifier.classify_candidate(image, candidate.rectangle)
             if symbol.score >= MIN_SYMBOL_SCORE:
-                symbols.append(DetectedSymbol(symbol.kind, symbol.score, candidate))
-        return SymbolDetection(tuple(symbols), plate_map, panel_map)
+                symbols.append(DetectedSymbol(symbol.kind, symbol.score, candidate.rectangle))
+        return SymbolDetection(tuple(symbols), panel_map)
 
 
 def _is_on_plate(candidate: Rectangle, plate_map: MatLike) -> bool:

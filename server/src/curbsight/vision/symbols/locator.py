@@ -21,10 +21,16 @@ MAX_CANDIDATE_IOU = 0.15
 
 
 @dataclass(frozen=True)
+class Candidate:
+    rectangle: Rectangle
+    score: float
+
+
+@dataclass(frozen=True)
 class LocatorOutput:
     """Candidates are in pixels of the image; the maps are at the network's output resolution."""
 
-    candidates: list[Rectangle]
+    candidates: list[Candidate]
     plate_map: MatLike
     panel_map: MatLike
 
@@ -48,8 +54,8 @@ def _get_input_extent(image_extent: int) -> int:
 
 def _decode_candidates(
     center_map: MatLike, distance_maps: MatLike, image_width: int, image_height: int
-) -> list[Rectangle]:
-    """Return a rectangle for each peak of `center_map`, strongest first.
+) -> list[Candidate]:
+    """Return a candidate for each peak of `center_map`, strongest first.
 
     `distance_maps` holds each cell's distance to the left, top, right and bottom edge, in cells.
     """
@@ -64,7 +70,5 @@ def _decode_candidates(
     indices = cv2.dnn.NMSBoxes(
         boxes.tolist(), scores, MIN_CENTER_SCORE, MAX_CANDIDATE_IOU, top_k=MAX_CANDIDATE_COUNT
     )
-    return [
-        Rectangle(x, y, x + width, y + height)
-        for x, y, width, height in boxes[list(indices)].tolist()
-    ]
+    rectangles = [Rectangle(x, y, x + width, y + height) for x, y, width, height in boxes.tolist()]
+    return [Candidate(rectangles[index], scores[index]) for index in indices]

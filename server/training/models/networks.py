@@ -1,4 +1,4 @@
-"""The two convolutional networks. Both take batches of uint8 RGB images in NHWC order."""
+"""The two convolutional networks. Both take batches of RGB images, from 0 to 255, in NHWC order."""
 
 from itertools import pairwise
 
@@ -30,7 +30,7 @@ class ConvolutionBlock(nn.Module):
         self.normalization = nn.BatchNorm2d(output_channels)
 
     def forward(self, features: Tensor) -> Tensor:
-        weight = self.kernel.unflatten(1, (KERNEL_SIZE, KERNEL_SIZE, -1)).permute(0, 3, 1, 2)
+        weight = torch.unflatten(self.kernel, 1, (KERNEL_SIZE, KERNEL_SIZE, -1)).permute(0, 3, 1, 2)
         features = functional.conv2d(features, weight, stride=self.stride, padding=KERNEL_SIZE // 2)
         return functional.relu(self.normalization(features), inplace=True)
 

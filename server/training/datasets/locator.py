@@ -12,7 +12,7 @@ from curbsight.signs.panel import SymbolKind
 from training.rendering.layer import Layer, RegionKind
 from training.synthesis.scenes import generate_scenes
 
-SCENE_SIZE = (160, 192)
+SCENE_SIZE = (176, 192)
 OUTPUT_STRIDE = 4
 # The band along a region's outline that counts as outside it, in pixels.
 REGION_GAP = 6
@@ -42,7 +42,8 @@ def encode_scene(scene: Layer) -> LocatorExample:
     cell_y, cell_x = np.indices(shape) + 0.5
     centers = np.zeros((1, *shape), np.float16)
     distances = np.zeros((4, *shape), np.float16)
-    for symbol in (item for item in scene.annotations if isinstance(item.kind, SymbolKind)):
+    # Distractors are targets too: the classifier, at full resolution, is better at rejecting them.
+    for symbol in scene.get_annotations(*SymbolKind, None):
         left, top = symbol.corners.min(axis=0) / OUTPUT_STRIDE
         right, bottom = symbol.corners.max(axis=0) / OUTPUT_STRIDE
         peak = _compute_peak(cell_x, left, right) * _compute_peak(cell_y, top, bottom)
@@ -63,7 +64,7 @@ def _compute_peak(positions: NDArray[np.float64], start: float, end: float) -> N
 
 def _draw_regions(scene: Layer, kind: RegionKind) -> NDArray[np.float16]:
     mask = np.zeros((scene.image.height, scene.image.width), np.float32)
-    polygons = [item.corners.astype(np.int32) for item in scene.annotations if item.kind is kind]
+    polygons = [item.corners.astype(np.int32) for item in scene.get_annotations(kind)]
     for polygon in polygons:
         cv2.fillConvexPoly(mask, polygon, color=1)
     cv2.polylines(mask, polygons, isClosed=True, color=0, thickness=REGION_GAP)

@@ -7,12 +7,15 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from curbsight.vision.symbols.locator import INPUT_ALIGNMENT, LOCATOR_PATH
-from training.export import export_model
-from training.locator_dataset import generate_locator_examples
-from training.networks import LOCATOR_OUTPUT_CHANNELS, LocatorNetwork
-from training.optimization import fit_network, jitter_colors
+from training.datasets.locator import generate_locator_examples
+from training.models.export import export_model
+from training.models.networks import LOCATOR_OUTPUT_CHANNELS, LocatorNetwork
+from training.models.optimization import fit_network, jitter_colors
 
-BATCH_SIZE = 24
+BATCH_SIZE = 16
+# Scenes are tiled into larger images of these (row, column) counts. On small images alone, the
+# network infers plates from the distance to the image's edge, and marks open sky as a plate.
+MOSAIC_SHAPES = ((1, 2), (2, 2), (4, 2))
 CENTER_LOSS_WEIGHT = 3
 REGION_LOSS_WEIGHT = 4
 # The extra weight of cells near a region's outline, where one error merges two panels.
@@ -40,7 +43,7 @@ def train_locator(scene_count: int, epoch_count: int, random: Random) -> None:
     export_model(
         LocatorModel(network),
         LOCATOR_PATH,
-        sample_image=torch.tensor(examples[0].image),
+        sample_image=torch.zeros(6 * INPUT_ALIGNMENT, 4 * INPUT_ALIGNMENT, 3, dtype=torch.uint8),
         output_names=list(LOCATOR_OUTPUT_CHANNELS),
         dynamic_axes={
             1: INPUT_ALIGNMENT * torch.export.Dim("rows"),
@@ -56,12 +59,23 @@ def _compute_loss(
         images, centers, regions = images.flip(2), centers.flip(3), regions.flip(3)
         # Mirroring also exchanges the distances to the left and right edges.
         distances = distances.flip(3)[:, [2, 1, 0, 3]]
+    shape = MOSAIC_SHAPES[int(torch.randint(len(MOSAIC_SHAPES), ()))]
+    images = _build_mosaics(images.permute(0, 3, 1, 2), shape).permute(0, 2, 3, 1).contiguous()
+    centers, distances, regions = (
+        _build_mosaics(maps, shape).float() for maps in (centers, distances, regions)
+    )
     center_logits, predicted_distances, region_logits = network(jitter_colors(images))
     return (
-        CENTER_LOSS_WEIGHT * _compute_center_loss(center_logits, centers.float())
-        + _compute_iou_loss(predicted_distances, distances.float(), centers[:, 0].float())
-        + REGION_LOSS_WEIGHT * _compute_region_loss(region_logits, regions.float())
+        CENTER_LOSS_WEIGHT * _compute_center_loss(center_logits, centers)
+        + _compute_iou_loss(predicted_distances, distances, centers[:, 0])
+        + REGION_LOSS_WEIGHT * _compute_region_loss(region_logits, regions)
     )
+
+
+def _build_mosaics(tiles: Tensor, shape: tuple[int, int]) -> Tensor:
+    """Join consecutive NCHW `tiles` into grids of `shape`."""
+    grids = torch.unflatten(tiles, 0, (-1, *shape))
+    return grids.permute(0, 3, 1, 4, 2, 5).flatten(4, 5).flatten(2, 3)
 
 
 def _compute_center_loss(logits: Tensor, targets: Tensor) -> Tensor:

@@ -14,7 +14,7 @@ def export_model(
     output_names: list[str],
     dynamic_axes: dict[int, torch.export.Dim],
 ) -> None:
-    """Export `model` for batches of one image, shaped like `sample_image` except on `dynamic_axes`."""
+    """Export `model` for one image, shaped like `sample_image` but for `dynamic_axes`."""
     torch.onnx.export(
         model.eval(),
         (sample_image[None],),

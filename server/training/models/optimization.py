@@ -22,6 +22,7 @@ def fit_network(
     compute_loss: Callable[..., Tensor],
     epoch_count: int,
     batch_size: int,
+    learning_rate_scale: float = 1,
 ) -> None:
     """Minimize `compute_loss(network, *batch)` over shuffled batches of `examples`."""
     optimizers = _create_optimizers(network)
@@ -29,7 +30,7 @@ def fit_network(
     schedulers = [
         OneCycleLR(
             optimizer,
-            max_lr=optimizer.defaults["lr"],
+            max_lr=optimizer.defaults["lr"] * learning_rate_scale,
             total_steps=epoch_count * len(batches),
             pct_start=WARMUP_FRACTION,
             anneal_strategy="linear",
@@ -53,11 +54,10 @@ def fit_network(
 
 def jitter_colors(images: Tensor) -> Tensor:
     """Apply a random saturation and white balance to each of the NHWC `images`."""
-    pixels = images.float()
-    gray = pixels.mean(dim=3, keepdim=True)
-    saturation = torch.empty(len(images), 1, 1, 1).uniform_(0.5, 1.3)
-    gains = torch.empty(len(images), 1, 1, 3).uniform_(0.88, 1.12)
-    return (torch.lerp(gray, pixels, saturation) * gains).clamp(0, 255)
+    saturation = torch.empty(len(images), 1, 1).uniform_(0.5, 1.3)
+    gains = torch.empty(len(images), 1, 3).uniform_(0.88, 1.12)
+    color_matrices = torch.lerp(torch.full((3, 3), 1 / 3), torch.eye(3), saturation) * gains
+    return (images.float().flatten(1, 2) @ color_matrices).clamp(0, 255).reshape(images.shape)
 
 
 def _create_optimizers(network: nn.Module) -> list[torch.optim.Optimizer]:

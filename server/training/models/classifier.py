@@ -8,12 +8,19 @@ from torch.nn import functional
 
 from curbsight.signs.panel import SymbolKind
 from curbsight.vision.symbols.classifier import CLASSIFIER_PATH, SYMBOL_CLASSES
-from training.classifier_dataset import NO_SYMBOL_INDEX, generate_classifier_examples
-from training.export import export_model
-from training.networks import ClassifierNetwork
-from training.optimization import fit_network, jitter_colors
+from training.datasets.classifier import (
+    NO_SYMBOL_INDEX,
+    generate_classifier_scenes,
+    mine_examples,
+    simulate_examples,
+)
+from training.models.export import export_model
+from training.models.networks import ClassifierNetwork
+from training.models.optimization import fit_network, jitter_colors
 
-BATCH_SIZE = 128
+BATCH_SIZE = 96
+FINE_TUNING_EPOCH_COUNT = 3
+FINE_TUNING_RATE_SCALE = 0.3
 LABEL_SMOOTHING = 0.01
 # Standard deviations of the entries of a random affine transform, in half-sizes of the crop.
 AFFINE_JITTER = torch.tensor([(0.06, 0.03, 0.05), (0.1, 0.08, 0.07)])
@@ -44,9 +51,20 @@ class ClassifierModel(nn.Module):
 
 
 def train_classifier(scene_count: int, epoch_count: int, random: Random) -> None:
-    examples = list(generate_classifier_examples(scene_count, random))
+    scenes = generate_classifier_scenes(scene_count, random)
+    examples = simulate_examples(scenes, random)
     network = ClassifierNetwork()
     fit_network(network, examples, _compute_loss, epoch_count, BATCH_SIZE)
+    # Simulated examples stay in the mix, since only they include most of the obstructed arrows.
+    mixed_examples = mine_examples(scenes[::2]) + random.sample(examples, len(examples) // 3)
+    fit_network(
+        network,
+        mixed_examples,
+        _compute_loss,
+        FINE_TUNING_EPOCH_COUNT,
+        BATCH_SIZE,
+        FINE_TUNING_RATE_SCALE,
+    )
     export_model(
         ClassifierModel(network),
         CLASSIFIER_PATH,

@@ -1,0 +1,1 @@
+"""Turns annotated scenes into training examples."""

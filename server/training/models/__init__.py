@@ -1,0 +1,1 @@
+"""The networks and their training. This package needs PyTorch: see requirements.txt."""
