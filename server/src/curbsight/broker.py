@@ -41,16 +41,16 @@ def create_celery_app(settings: Settings) -> Celery:
 
 
 class ScanQueue(Protocol):
-    def enqueue_scan(self, scan_id: UUID, *, has_priority: bool) -> None: ...
+    def enqueue_scan(self, scan_id: UUID, attempt_index: int, *, has_priority: bool) -> None: ...
 
 
 class CeleryScanQueue:
     def __init__(self, app: Celery) -> None:
         self._app = app
 
-    def enqueue_scan(self, scan_id: UUID, *, has_priority: bool) -> None:
+    def enqueue_scan(self, scan_id: UUID, attempt_index: int, *, has_priority: bool) -> None:
         self._app.send_task(
             ANALYZE_SCAN_TASK,
-            args=[scan_id],
+            args=[scan_id, attempt_index],
             priority=TaskPriority.PREMIUM if has_priority else TaskPriority.STANDARD,
         )

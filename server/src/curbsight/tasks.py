@@ -34,8 +34,8 @@ def create_worker_app(
         get_sign_reader()
 
     @app.task(name=ANALYZE_SCAN_TASK, shared=False, time_limit=ANALYSIS_TIME_LIMIT_SECONDS)
-    def analyze_scan(scan_id: UUID) -> None:
-        analysis.analyze_scan(services, get_sign_reader(), scan_id)
+    def analyze_scan(scan_id: UUID, attempt_index: int) -> None:
+        analysis.analyze_scan(services, get_sign_reader(), scan_id, attempt_index)
 
     @app.task(name="refresh_subscriptions", shared=False)
     def refresh_subscriptions() -> None:

@@ -110,7 +110,7 @@ def test_late_result_answers_202_and_can_be_polled(account, paused_queue):
 
 def test_duplicate_message_does_not_read_the_photo_again(account, paused_queue, sign_reader):
     account.upload_scan()
-    paused_queue.held_scan_ids *= 2
+    paused_queue.messages *= 2
 
     paused_queue.run_next_scan()
     paused_queue.run_next_scan()
@@ -118,10 +118,20 @@ def test_duplicate_message_does_not_read_the_photo_again(account, paused_queue, 
     assert len(sign_reader.photos) == 1
 
 
+def test_duplicate_message_does_not_start_a_parallel_reading(account, paused_queue, sign_reader):
+    account.upload_scan()
+    paused_queue.messages *= 2
+    sign_reader.on_read = paused_queue.run_next_scan
+
+    paused_queue.run_next_scan()
+
+    assert len(sign_reader.photos) == 1
+
+
 def test_two_workers_that_read_one_scan_store_it_once(account, services, paused_queue, sign_reader):
     account.upload_scan()
-    [scan_id] = paused_queue.held_scan_ids
-    sign_reader.on_read = lambda: analyze_scan(services, FakeSignReader(), scan_id)
+    [(scan_id, _attempt_index)] = paused_queue.messages
+    sign_reader.on_read = lambda: analyze_scan(services, FakeSignReader(), scan_id, attempt_index=1)
 
     paused_queue.run_next_scan()
 

@@ -17,7 +17,7 @@ from tests.support.servers import POLL_INTERVAL_SECONDS, wait_until
 
 def test_scan_whose_message_was_lost_is_queued_again(account, services, clock, paused_queue):
     scan = account.create_scan()
-    paused_queue.held_scan_ids.clear()
+    paused_queue.messages.clear()
     clock.now += STALL_TIMEOUT
 
     recover_stalled_scans(services)
@@ -41,7 +41,7 @@ def test_recent_scan_is_not_queued_again(account, services, paused_queue):
 
     recover_stalled_scans(services)
 
-    assert len(paused_queue.held_scan_ids) == 1
+    assert len(paused_queue.messages) == 1
 
 
 def test_completed_scan_is_left_alone(account, services, clock):

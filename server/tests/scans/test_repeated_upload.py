@@ -37,7 +37,7 @@ def test_repeat_of_a_queued_scan_is_not_queued_again(account, paused_queue):
 
     account.create_scan(scan_id=scan["id"])
 
-    assert len(paused_queue.held_scan_ids) == 1
+    assert len(paused_queue.messages) == 1
 
 
 def test_repeat_of_an_unreadable_scan_is_not_read_again(account, sign_reader):

@@ -35,22 +35,22 @@ class FakeSignReader:
 
 
 class InlineScanQueue:
-    """Analyses a scan in the thread that enqueues it or, while paused, holds its message."""
+    """Analyses a scan in the thread that enqueues it or, while paused, stores its message."""
 
     def __init__(self, worker_services, sign_reader):
         self._worker_services = worker_services
         self._sign_reader = sign_reader
         self.is_paused = False
-        self.held_scan_ids = []
+        self.messages = []
 
-    def enqueue_scan(self, scan_id, **_options):
+    def enqueue_scan(self, *message, **_options):
         if self.is_paused:
-            self.held_scan_ids.append(scan_id)
+            self.messages.append(message)
         else:
-            analyze_scan(self._worker_services, self._sign_reader, scan_id)
+            analyze_scan(self._worker_services, self._sign_reader, *message)
 
     def run_next_scan(self):
-        analyze_scan(self._worker_services, self._sign_reader, self.held_scan_ids.pop(0))
+        analyze_scan(self._worker_services, self._sign_reader, *self.messages.pop(0))
 
 
 class RecordingMailer:

@@ -14,7 +14,7 @@ from sqlalchemy.orm import Session
 
 from curbsight.scans.models import Scan, SignRule
 from curbsight.scans.recovery import STALL_TIMEOUT
-from curbsight.scans.schemas import FailureReason, ScanSide, ScanStage, ScanStatus, ScanUnreadPanel
+from curbsight.scans.schemas import FailureReason, ScanSide, ScanStage, ScanUnreadPanel
 from curbsight.services import Services
 from curbsight.signs.reading import Reading
 from curbsight.signs.schemas import RuleSchema
@@ -38,9 +38,11 @@ class Attempt:
     photo_path: str
 
 
-def analyze_scan(services: Services, reader: PhotoReader, scan_id: UUID) -> None:
+def analyze_scan(
+    services: Services, reader: PhotoReader, scan_id: UUID, attempt_index: int
+) -> None:
     """Bring the scan to done or failed. Repeated and parallel calls count it only once."""
-    attempt = _start_attempt(services, scan_id)
+    attempt = _start_attempt(services, scan_id, attempt_index)
     if attempt is None:
         return
     publish_stage = partial(services.progress_channel.publish_stage, attempt.user_id, scan_id)
@@ -59,10 +61,11 @@ def analyze_scan(services: Services, reader: PhotoReader, scan_id: UUID) -> None
         publish_stage(ScanStage(scan.status))
 
 
-def _start_attempt(services: Services, scan_id: UUID) -> Attempt | None:
+def _start_attempt(services: Services, scan_id: UUID, attempt_index: int) -> Attempt | None:
+    """Return None if the scan is deleted or finished, or a duplicate message started first."""
     with services.session_factory.begin() as session:
         scan = session.get(Scan, scan_id, with_for_update=True)
-        if scan is None or scan.status is not ScanStatus.ANALYZING:
+        if scan is None or scan.is_finished or scan.attempt_count != attempt_index:
             return None
         scan.attempt_count += 1
         scan.requeue_at = services.clock() + STALL_TIMEOUT
@@ -72,7 +75,7 @@ def _start_attempt(services: Services, scan_id: UUID) -> Attempt | None:
 def _lock_unfinished_scan(session: Session, attempt: Attempt) -> Scan | None:
     """Return the scan, unless it was finished, deleted or given another photo during `attempt`."""
     scan = session.get(Scan, attempt.scan_id, with_for_update=True)
-    if scan and scan.status is ScanStatus.ANALYZING and scan.photo_path == attempt.photo_path:
+    if scan and not scan.is_finished and scan.photo_path == attempt.photo_path:
         return scan
     return None
 

@@ -86,6 +86,10 @@ class Scan(Base):
     )
 
     @property
+    def is_finished(self) -> bool:
+        return self.status is not ScanStatus.ANALYZING
+
+    @property
     def is_low_confidence(self) -> bool:
         return self.status is ScanStatus.DONE and self.confidence < WARNING_THRESHOLD
 

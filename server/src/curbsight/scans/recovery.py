@@ -13,7 +13,7 @@ from curbsight.services import Services
 
 logger = logging.getLogger(__name__)
 
-# A slow scan is also queued again; the duplicate message has no effect once the scan is finished.
+# A scan that waits in a long queue is also queued again; the duplicate message is ignored.
 STALL_TIMEOUT = timedelta(seconds=10)
 # Stops a photo that crashes its worker from crashing every worker in turn.
 MAX_ATTEMPT_COUNT = 3
@@ -53,4 +53,6 @@ def recover_stalled_scans(services: Services) -> None:
             logger.error("Scan %s failed after %d attempts", scan.id, scan.attempt_count)
             services.progress_channel.publish_stage(scan.user_id, scan.id, ScanStage.FAILED)
         else:
-            services.scan_queue.enqueue_scan(scan.id, has_priority=scan.priority)
+            services.scan_queue.enqueue_scan(
+                scan.id, scan.attempt_count, has_priority=scan.priority
+            )

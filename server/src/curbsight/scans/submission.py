@@ -14,7 +14,7 @@ from curbsight.scans.photo_store import generate_photo_path
 from curbsight.scans.queries import ScanNotFoundError
 from curbsight.scans.recovery import STALL_TIMEOUT
 from curbsight.scans.retention import FREE_RETENTION, delete_scans
-from curbsight.scans.schemas import FailureReason, ScanDetail, ScanStage, ScanStatus, ScanUpload
+from curbsight.scans.schemas import FailureReason, ScanDetail, ScanStage, ScanUpload
 from curbsight.scans.waiting import wait_for_result
 from curbsight.services import Services
 from curbsight.subscriptions.schemas import Tier
@@ -65,7 +65,7 @@ def _resume_scan(services: Services, user_id: UUID, scan_id: UUID) -> bool:
     """Return whether the upload repeats an accepted scan, whose result then answers it."""
     with services.session_factory.begin() as session:
         scan = _find_accepted_scan(session, user_id, scan_id)
-        if scan is not None and scan.status is not ScanStatus.ANALYZING:
+        if scan is not None and scan.is_finished:
             # Makes the scan accessible again if it expired before this repeat arrived.
             scan.uploaded_at = services.clock()
         return scan is not None
@@ -133,4 +133,4 @@ def _insert_scan(
 def _enqueue_scan(services: Services, scan: Scan) -> None:
     services.progress_channel.publish_stage(scan.user_id, scan.id, ScanStage.QUEUED)
     # If this raises, the client gets a 503 and recover_stalled_scans enqueues the scan later.
-    services.scan_queue.enqueue_scan(scan.id, has_priority=scan.priority)
+    services.scan_queue.enqueue_scan(scan.id, scan.attempt_count, has_priority=scan.priority)
