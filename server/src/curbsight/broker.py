@@ -21,7 +21,9 @@ class TaskPriority(IntEnum):
 
 
 def create_celery_app(settings: Settings) -> Celery:
-    app = Celery("curbsight", broker=settings.redis_url, set_as_current=False)
+    app = Celery(
+        "curbsight", broker=settings.redis_url, backend=settings.redis_url, set_as_current=False
+    )
     app.conf.update(
         broker_transport_options={
             "global_keyprefix": settings.redis_key_prefix,
@@ -29,10 +31,13 @@ def create_celery_app(settings: Settings) -> Celery:
             "socket_connect_timeout": SOCKET_TIMEOUT_SECONDS,
         },
         broker_connection_max_retries=None,
+        result_backend_transport_options={"global_keyprefix": settings.redis_key_prefix},
+        redis_socket_timeout=SOCKET_TIMEOUT_SECONDS,
+        redis_socket_connect_timeout=SOCKET_TIMEOUT_SECONDS,
+        # Stores the task's name with its result.
+        result_extended=True,
         task_default_priority=TaskPriority.STANDARD,
-        # Tasks write their results to MySQL.
-        task_ignore_result=True,
-        # A prefetched task cannot be overtaken, so a process reserves only the one that it runs.
+        # Priority does not apply to prefetched tasks, so a process reserves only the one it runs.
         task_acks_late=True,
         worker_prefetch_multiplier=1,
         worker_proc_alive_timeout=MODEL_LOAD_TIMEOUT_SECONDS,
@@ -53,4 +58,6 @@ class CeleryScanQueue:
             ANALYZE_SCAN_TASK,
             args=[scan_id, attempt_index],
             priority=TaskPriority.PREMIUM if has_priority else TaskPriority.STANDARD,
+            # A scan's result is committed to MySQL together with its usage.
+            ignore_result=True,
         )

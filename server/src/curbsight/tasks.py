@@ -7,9 +7,11 @@ from uuid import UUID
 from celery import Celery
 from celery.schedules import crontab
 from celery.signals import worker_process_init
+from sqlalchemy.orm import configure_mappers
 
 from curbsight.auth.service import purge_expired_credentials
 from curbsight.broker import ANALYZE_SCAN_TASK, create_celery_app
+from curbsight.errors import OUTAGE_ERRORS
 from curbsight.scans import analysis, retention
 from curbsight.services import Services
 from curbsight.subscriptions.refresh import refresh_due_subscriptions
@@ -27,6 +29,8 @@ def create_worker_app(
 ) -> Celery:
     app = create_celery_app(services.settings)
     get_sign_reader = cache(create_sign_reader)
+    # SQLAlchemy would otherwise do this during the first scan.
+    configure_mappers()
 
     # ONNX Runtime sessions do not survive a fork, so each pool process loads its own.
     @worker_process_init.connect(weak=False)
@@ -45,7 +49,8 @@ def create_worker_app(
     def finish_account_deletions() -> None:
         erase_deleted_accounts(services)
 
-    @app.task(name="purge_expired_data", shared=False)
+    # Without a retry, a short outage would postpone the purge by a day.
+    @app.task(name="purge_expired_data", shared=False, autoretry_for=OUTAGE_ERRORS)
     def purge_expired_data() -> None:
         purge_expired_credentials(services)
         retention.purge_expired_scans(services)

@@ -15,7 +15,7 @@ from curbsight.clock import get_system_time
 from curbsight.scans.recovery import STALL_TIMEOUT, recover_stalled_scans
 from curbsight.services import create_services
 from dev.processes import run_worker
-from dev.temporary_settings import create_temporary_settings, export_settings
+from dev.temporary_settings import create_temporary_settings, delete_redis_keys, export_settings
 from tests.faults.tcp_proxy import run_proxy
 from tests.support.account import Account
 from tests.support.servers import LOOPBACK_HOST, TIMEOUT_SECONDS, run_api
@@ -76,9 +76,11 @@ def start_worker(settings, environment):
 
 
 @pytest.fixture(scope="module")
-def worker(start_worker):
+def worker(start_worker, settings):
     with start_worker() as process:
         yield process
+    # The next module's worker starts on an empty queue.
+    delete_redis_keys(settings)
 
 
 @pytest.fixture
