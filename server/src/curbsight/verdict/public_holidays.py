@@ -37,7 +37,8 @@ def _list_holidays(year: int, timezone_name: str) -> frozenset[date]:
     if timezone_name not in countries:
         timezone_name = _load_timezone_aliases().get(timezone_name, timezone_name)
     country = countries.get(timezone_name)
-    if country is None or country not in holidays.list_supported_countries():
+    # holidays.list_supported_countries() would import the module of every country.
+    if country is None or not hasattr(holidays, country):
         return frozenset()
     return frozenset(
         day
