@@ -1,10 +1,6 @@
-"""Creates, migrates and drops databases on a running MySQL server."""
+"""Creates and drops databases on a running MySQL server."""
 
-from alembic import command
-from alembic.config import Config
 from sqlalchemy import NullPool, create_engine, make_url
-
-from dev.settings import SERVER_DIRECTORY
 
 
 def create_database(database_url: str) -> None:
@@ -13,14 +9,6 @@ def create_database(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     _execute_on_server(database_url, "DROP DATABASE {name}")
-
-
-def migrate_database(database_url: str) -> None:
-    command.upgrade(create_alembic_config(database_url), "head")
-
-
-def create_alembic_config(database_url: str) -> Config:
-    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
 def _execute_on_server(database_url: str, statement_template: str) -> None:

@@ -7,7 +7,8 @@ from pymysql.constants.CR import CR_CONN_HOST_ERROR
 from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
-from dev.database import create_database, migrate_database
+from curbsight.migrate import migrate_database
+from dev.database import create_database
 
 
 class PrerequisiteError(Exception):

@@ -6,8 +6,8 @@ from sqlalchemy import inspect
 from sqlalchemy.exc import IntegrityError
 
 from curbsight.database import create_database_engine
+from curbsight.migrate import create_alembic_config
 from curbsight.users.models import User
-from dev.database import create_alembic_config
 from dev.temporary_settings import create_temporary_settings
 
 
