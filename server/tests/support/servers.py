@@ -4,7 +4,7 @@ import socket
 import time
 from contextlib import contextmanager
 
-import httpx
+import httpx2
 
 from dev.processes import run_module
 
@@ -38,11 +38,11 @@ def run_api(environment, *, app="dev.api:app", log_level="warning"):
     arguments = ["uvicorn", app, "--host", LOOPBACK_HOST, "--port", str(port)]
     with (
         run_module([*arguments, "--log-level", log_level], environment) as process,
-        httpx.Client(
+        httpx2.Client(
             base_url=f"http://{LOOPBACK_HOST}:{port}",
             timeout=TIMEOUT_SECONDS,
             # A shorter keep-alive than uvicorn's, so that no request meets a closing connection.
-            limits=httpx.Limits(max_connections=None, keepalive_expiry=1),
+            limits=httpx2.Limits(max_connections=None, keepalive_expiry=1),
             trust_env=False,
         ) as client,
     ):

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-import httpx
+import httpx2
 from cryptography.hazmat.primitives.asymmetric import ec
 from cryptography.hazmat.primitives.serialization import Encoding
 
@@ -48,7 +48,7 @@ class MockAppStore:
 
     def create_verifier(self, **setting_overrides):
         settings = self.settings.model_copy(update=setting_overrides)
-        client = httpx.Client(transport=httpx.MockTransport(self._handle_request))
+        client = httpx2.Client(transport=httpx2.MockTransport(self._handle_request))
         return AppStoreVerifier(settings, client, self._clock)
 
     def create_subscription(self, **fields):
@@ -114,7 +114,7 @@ class MockAppStore:
     def _handle_request(self, request):
         self.requests.append(request)
         if self.error_status:
-            return httpx.Response(self.error_status)
+            return httpx2.Response(self.error_status)
         last_transactions = [
             {"originalTransactionId": subscription.original_transaction_id}
             | self._describe_subscription(subscription)
@@ -122,7 +122,7 @@ class MockAppStore:
         ]
         if self.response_hooks:
             self.response_hooks.pop()()
-        return httpx.Response(200, json={"data": [{"lastTransactions": last_transactions}]})
+        return httpx2.Response(200, json={"data": [{"lastTransactions": last_transactions}]})
 
 
 def convert_to_milliseconds(instant):

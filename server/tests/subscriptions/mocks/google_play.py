@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
 from functools import cache
 
-import httpx
+import httpx2
 from cryptography.hazmat.primitives.asymmetric import rsa
 
 from curbsight.subscriptions.settings import GooglePlaySettings
@@ -52,7 +52,7 @@ class MockGooglePlay:
         self.error_status = None
         self.acknowledgement_error_status = None
         self.subscriptions = []
-        self.client = httpx.Client(transport=httpx.MockTransport(self._handle_request))
+        self.client = httpx2.Client(transport=httpx2.MockTransport(self._handle_request))
         self.settings = self._create_settings(key_directory)
         self._clock = clock
 
@@ -83,28 +83,28 @@ class MockGooglePlay:
     def _handle_request(self, request):
         if request.url == TOKEN_URL:
             self.token_requests.append(request)
-            return httpx.Response(200, json={"access_token": ACCESS_TOKEN, "expires_in": 3599})
+            return httpx2.Response(200, json={"access_token": ACCESS_TOKEN, "expires_in": 3599})
         self.purchase_requests.append(request)
         if request.headers["Authorization"] != f"Bearer {ACCESS_TOKEN}":
-            return httpx.Response(401)
+            return httpx2.Response(401)
         if self.error_status:
-            return httpx.Response(self.error_status)
+            return httpx2.Response(self.error_status)
         return self._handle_purchase_request(f"{request.method} {request.url}")
 
     def _handle_purchase_request(self, route):
         for subscription in self.subscriptions:
             token_path = f"tokens/{subscription.token}"
             if route == f"GET {PURCHASES_URL}/subscriptionsv2/{token_path}":
-                return httpx.Response(200, json=subscription.build_resource())
+                return httpx2.Response(200, json=subscription.build_resource())
             if route == f"POST {PURCHASES_URL}/subscriptions/{PRODUCT_ID}/{token_path}:acknowledge":
                 return self._acknowledge_subscription(subscription)
-        return httpx.Response(404)
+        return httpx2.Response(404)
 
     def _acknowledge_subscription(self, subscription):
         if self.acknowledgement_error_status:
-            return httpx.Response(self.acknowledgement_error_status)
+            return httpx2.Response(self.acknowledgement_error_status)
         subscription.acknowledgement_count += 1
-        return httpx.Response(204)
+        return httpx2.Response(204)
 
 
 def build_line_item(base_plan_id, expiry_time, product_id=PRODUCT_ID):

@@ -1,13 +1,13 @@
 import logging
 
-import httpx
+import httpx2
 import pytest
 from pydantic import BaseModel
 
 from curbsight.subscriptions.errors import StoreUnavailableError
 from curbsight.subscriptions.stores.http import create_http_client, parse_response, send_request
 
-REQUEST = httpx.Request("GET", "https://store.example.com/tokens/secret-token")
+REQUEST = httpx2.Request("GET", "https://store.example.com/tokens/secret-token")
 
 
 class Resource(BaseModel):
@@ -16,9 +16,9 @@ class Resource(BaseModel):
 
 def test_a_timeout_is_retryable():
     def raise_timeout(request):
-        raise httpx.ReadTimeout("Timed out.", request=request)
+        raise httpx2.ReadTimeout("Timed out.", request=request)
 
-    client = httpx.Client(transport=httpx.MockTransport(raise_timeout))
+    client = httpx2.Client(transport=httpx2.MockTransport(raise_timeout))
 
     with pytest.raises(StoreUnavailableError, match="ReadTimeout"):
         send_request(client, REQUEST)
@@ -27,11 +27,11 @@ def test_a_timeout_is_retryable():
 @pytest.mark.parametrize("body", ["<html>", "{}"])
 def test_an_invalid_response_body_is_retryable(body):
     with pytest.raises(StoreUnavailableError, match="invalid Resource"):
-        parse_response(httpx.Response(200, text=body, request=REQUEST), Resource)
+        parse_response(httpx2.Response(200, text=body, request=REQUEST), Resource)
 
 
 def test_an_error_message_omits_the_url_path():
-    client = httpx.Client(transport=httpx.MockTransport(lambda _request: httpx.Response(500)))
+    client = httpx2.Client(transport=httpx2.MockTransport(lambda _request: httpx2.Response(500)))
 
     with pytest.raises(StoreUnavailableError) as error_info:
         send_request(client, REQUEST)
@@ -40,8 +40,8 @@ def test_an_error_message_omits_the_url_path():
 
 
 def test_request_urls_are_not_logged_at_level_info(caplog):
-    caplog.set_level(logging.INFO, logger="httpx")
+    caplog.set_level(logging.INFO, logger="httpx2")
 
     create_http_client().close()
 
-    assert not logging.getLogger("httpx").isEnabledFor(logging.INFO)
+    assert not logging.getLogger("httpx2").isEnabledFor(logging.INFO)

@@ -4,7 +4,7 @@ from datetime import timedelta
 from enum import IntEnum, StrEnum
 from uuid import UUID
 
-import httpx
+import httpx2
 from cryptography import x509
 from jose import jwk, jwt
 from pydantic import AwareDatetime
@@ -89,7 +89,7 @@ class _Notification(SignedPayload):
 class AppStoreVerifier:
     """A `ReceiptVerifier` for signed transactions, and their `NotificationVerifier`."""
 
-    def __init__(self, settings: AppStoreSettings, client: httpx.Client, clock: Clock) -> None:
+    def __init__(self, settings: AppStoreSettings, client: httpx2.Client, clock: Clock) -> None:
         self._settings = settings
         self._client = client
         self._clock = clock

@@ -5,7 +5,7 @@ from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
-import httpx
+import httpx2
 from pydantic import AliasPath, AwareDatetime, Field
 
 from curbsight.clock import Clock
@@ -64,7 +64,7 @@ class _SubscriptionPurchase(CamelModel):
 class GooglePlayVerifier:
     """A `ReceiptVerifier` for purchase tokens. A token is its own `provider_ref`."""
 
-    def __init__(self, settings: GooglePlaySettings, client: httpx.Client, clock: Clock) -> None:
+    def __init__(self, settings: GooglePlaySettings, client: httpx2.Client, clock: Clock) -> None:
         self._settings = settings
         self._client = client
         self._service_account = GoogleServiceAccount(
@@ -124,7 +124,7 @@ class GooglePlayVerifier:
         path = f"subscriptions/{self._settings.product_id}/tokens/{token}:acknowledge"
         send_request(self._client, self._build_request("POST", path, body={}))
 
-    def _build_request(self, method: str, path: str, body: object = None) -> httpx.Request:
+    def _build_request(self, method: str, path: str, body: object = None) -> httpx2.Request:
         return self._client.build_request(
             method,
             f"{API_URL}/applications/{self._settings.package_name}/purchases/{path}",

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from pathlib import Path
 
-import httpx
+import httpx2
 from jose import jwk, jwt
 from pydantic import BaseModel, ConfigDict
 
@@ -39,7 +39,7 @@ class _AccessToken:
 
 
 class GoogleServiceAccount:
-    def __init__(self, key_path: Path, client: httpx.Client, clock: Clock) -> None:
+    def __init__(self, key_path: Path, client: httpx2.Client, clock: Clock) -> None:
         key_file = _KeyFile.model_validate_json(key_path.read_bytes())
         self._email = key_file.client_email
         self._private_key = jwk.construct(key_file.private_key, ASSERTION_ALGORITHM)

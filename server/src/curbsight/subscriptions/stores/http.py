@@ -4,7 +4,7 @@ import logging
 from collections.abc import Container
 from typing import TypeVar
 
-import httpx
+import httpx2
 from pydantic import BaseModel, ValidationError
 
 from curbsight.subscriptions.errors import InvalidReceiptError, StoreUnavailableError
@@ -15,20 +15,20 @@ REQUEST_TIMEOUT_SECONDS = 8
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
-def create_http_client() -> httpx.Client:
-    # httpx logs every URL at level INFO, and Google Play URLs contain the purchase token.
-    logging.getLogger("httpx").setLevel(logging.WARNING)
-    return httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS)
+def create_http_client() -> httpx2.Client:
+    # httpx2 logs every URL at level INFO, and Google Play URLs contain the purchase token.
+    logging.getLogger("httpx2").setLevel(logging.WARNING)
+    return httpx2.Client(timeout=REQUEST_TIMEOUT_SECONDS)
 
 
 def send_request(
-    client: httpx.Client, request: httpx.Request, invalid_receipt_statuses: Container[int] = ()
-) -> httpx.Response:
+    client: httpx2.Client, request: httpx2.Request, invalid_receipt_statuses: Container[int] = ()
+) -> httpx2.Response:
     """Return the successful response to `request`. Errors name its host, never its path."""
     host = request.url.host
     try:
         response = client.send(request)
-    except httpx.RequestError as error:
+    except httpx2.RequestError as error:
         raise StoreUnavailableError(f"{host} failed with {type(error).__name__}.") from error
     if response.status_code in invalid_receipt_statuses:
         raise InvalidReceiptError(f"{host} has no such purchase (status {response.status_code}).")
@@ -37,7 +37,7 @@ def send_request(
     return response
 
 
-def parse_response(response: httpx.Response, model_type: type[ModelT]) -> ModelT:
+def parse_response(response: httpx2.Response, model_type: type[ModelT]) -> ModelT:
     try:
         return model_type.model_validate_json(response.content)
     except ValidationError:
