@@ -14,10 +14,12 @@ def test_stopped_mysql_is_named():
         prepare_database(f"mysql+pymysql://root@{LOOPBACK_HOST}:{find_free_port()}/curbsight")
 
 
-def test_refused_mysql_login_is_named(run_settings):
+def test_refused_mysql_login_gives_the_setup_steps(run_settings):
     url = make_url(run_settings.database_url).set(username="curbsight_unknown", password="wrong")
 
-    with pytest.raises(PrerequisiteError, match=r"^MySQL refused.*CURBSIGHT_DATABASE_URL.*$"):
+    with pytest.raises(
+        PrerequisiteError, match=r"^MySQL refused.*CREATE USER.*GRANT.*CURBSIGHT_DATABASE_URL=\S+$"
+    ):
         prepare_database(url.render_as_string(hide_password=False))
 
 
