@@ -71,6 +71,20 @@ def test_deadline_can_be_shortened_to_the_paid_time(account, scan):
     assert reminder["fireAt"] == "2027-01-12T15:45:00-05:00"
 
 
+@pytest.mark.parametrize(
+    ("deadline", "expected_status"),
+    [("2027-01-19T15:00:00-05:00", 200), ("2027-01-19T15:01:00-05:00", 422)],
+)
+def test_permanent_meter_accepts_a_paid_time_of_up_to_seven_days(
+    account, sign_reader, deadline, expected_status
+):
+    sign_reader.set_rules(Rule(kind=RuleKind.METER))
+
+    response = account.save_reminder(account.create_scan(), deadline=deadline)
+
+    assert response.status_code == expected_status
+
+
 def test_deadline_after_the_scan_deadline_is_refused(account, scan):
     response = account.save_reminder(scan, deadline="2027-01-12T17:01:00-05:00")
 

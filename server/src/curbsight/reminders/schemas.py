@@ -18,7 +18,8 @@ class ReminderState(StrEnum):
 
 class ReminderRequest(CamelModel):
     deadline: AwareDatetime = Field(
-        description="No later than the scan's latest parkUntil or extendedParkUntil on any side."
+        description="No later than the scan's latest parkUntil or extendedParkUntil on any side. "
+        "At a meter without a parkUntil, no later than 7 days after takenAt."
     )
     lead_minutes: int = Field(
         gt=0,

@@ -1,3 +1,4 @@
+from collections.abc import Iterator
 from datetime import datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -12,6 +13,7 @@ from curbsight.scans.queries import get_scan
 from curbsight.scans.schemas import ScanSide
 from curbsight.scans.serialization import serialize_reminder
 from curbsight.users.locking import lock_user
+from curbsight.verdict.timeline import HORIZON_DAYS
 
 LEAD_MINUTE_CHOICES = (5, 10, 15, 30)
 MIN_TIME_UNTIL_FIRE = timedelta(minutes=1)
@@ -58,13 +60,14 @@ def _validate_request(request: ReminderRequest, scan: Scan, now: datetime) -> No
         )
 
 
-def _list_deadlines(scan: Scan) -> list[datetime]:
-    return [
-        deadline
-        for side in map(ScanSide.model_validate, scan.sides)
-        for deadline in (side.park_until, side.extended_park_until)
-        if deadline is not None
-    ]
+def _list_deadlines(scan: Scan) -> Iterator[datetime]:
+    """Yield the latest deadline of each side that has one."""
+    for side in map(ScanSide.model_validate, scan.sides):
+        if deadline := side.extended_park_until or side.park_until:
+            yield deadline
+        elif side.is_payment_required:
+            # At a meter that always runs, the paid time is the only deadline.
+            yield scan.taken_at + timedelta(days=HORIZON_DAYS)
 
 
 def _is_evening_before(request: ReminderRequest, scan: Scan) -> bool:
