@@ -17,15 +17,20 @@ MIN_ORPHAN_AGE = timedelta(hours=1)
 
 
 def delete_scans(session: Session, photo_store: PhotoStore, condition: ColumnElement[bool]) -> int:
-    """Delete up to BATCH_SIZE scans that match `condition`, and return their count."""
+    """Delete up to BATCH_SIZE scans that match `condition`, and return how many matched."""
+    scan_ids = session.scalars(select(Scan.id).where(condition).limit(BATCH_SIZE)).all()
     rows = session.execute(
-        select(Scan.id, Scan.photo_path).where(condition).limit(BATCH_SIZE).with_for_update()
+        select(Scan.id, Scan.photo_path)
+        # Locking through another index can deadlock with an update of that index's columns.
+        .with_hint(Scan, "FORCE INDEX (PRIMARY)")
+        .where(Scan.id.in_(scan_ids), condition)
+        .with_for_update()
     ).all()
     # Files go first: if one cannot be deleted, its row remains and a retry finds it.
     for row in rows:
         photo_store.delete_photo(row.photo_path)
     session.execute(delete(Scan).where(Scan.id.in_(row.id for row in rows)))
-    return len(rows)
+    return len(scan_ids)
 
 
 def purge_scans(services: Services, condition: ColumnElement[bool]) -> None:

@@ -115,8 +115,8 @@ def _delete_replaced_subscription(session: Session, store: Store, purchase: Purc
 
 
 def _clear_scan_expiry(session: Session, user_id: UUID) -> None:
-    session.execute(
-        update(Scan)
-        .where(Scan.user_id == user_id, Scan.expires_at.is_not(None))
-        .values(expires_at=None)
-    )
+    scan_ids = session.scalars(
+        select(Scan.id).where(Scan.user_id == user_id, Scan.expires_at.is_not(None))
+    ).all()
+    # By primary key, like delete_scans: locking through another index can deadlock with the purge.
+    session.execute(update(Scan).where(Scan.id.in_(scan_ids)).values(expires_at=None))
