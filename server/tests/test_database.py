@@ -3,7 +3,7 @@ import traceback
 import pytest
 from alembic import command
 from sqlalchemy import inspect
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy.exc import IntegrityError, OperationalError
 
 from curbsight.database import create_database_engine
 from curbsight.migrate import create_alembic_config
@@ -28,6 +28,11 @@ def test_sql_error_does_not_quote_user_data(session_factory, account, clock):
     logged_text = "".join(traceback.format_exception(raised.value))
     assert "Duplicate entry" in logged_text
     assert account.email not in logged_text
+
+
+def test_sql_error_keeps_its_description(engine):
+    with engine.connect() as connection, pytest.raises(OperationalError, match="1 column"):
+        connection.exec_driver_sql("SELECT (1, 2)")
 
 
 def test_migrations_can_be_reverted():

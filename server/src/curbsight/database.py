@@ -96,8 +96,9 @@ def _redact_error_message(context: ExceptionContext) -> None:
     """Remove the values that MySQL quotes in a statement's error, such as a duplicate address."""
     if context.statement is None or context.sqlalchemy_exception is None:
         return
-    for error in (context.original_exception, context.sqlalchemy_exception):
-        error.args = tuple(
-            QUOTED_TEXT.sub("[redacted]", argument) if isinstance(argument, str) else argument
-            for argument in error.args
-        )
+    driver_error = context.original_exception
+    driver_error.args = tuple(
+        QUOTED_TEXT.sub("[redacted]", argument) if isinstance(argument, str) else argument
+        for argument in driver_error.args
+    )
+    context.sqlalchemy_exception.args = (repr(driver_error),)
