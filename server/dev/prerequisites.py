@@ -1,4 +1,4 @@
-"""Reports in one line what the server lacks in order to start."""
+"""Reports a missing prerequisite in one line."""
 
 import socket
 

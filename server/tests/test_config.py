@@ -43,10 +43,10 @@ def test_malformed_rate_limit_is_refused(monkeypatch):
         Settings()
 
 
-def test_settings_error_does_not_print_the_database_password(monkeypatch):
+def test_settings_error_does_not_quote_the_values(monkeypatch):
     monkeypatch.delenv("CURBSIGHT_SECRET_KEY")
 
-    with pytest.raises(ValidationError) as raised:
+    with pytest.raises(ValidationError) as error_info:
         Settings()
 
-    assert "input_value" not in str(raised.value)
+    assert "input_value" not in str(error_info.value)

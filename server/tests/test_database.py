@@ -22,10 +22,10 @@ def test_datetime_keeps_its_instant_and_microseconds(session_factory, clock):
 
 
 def test_sql_error_does_not_quote_user_data(session_factory, account, clock):
-    with pytest.raises(IntegrityError) as raised, session_factory.begin() as session:
+    with pytest.raises(IntegrityError) as error_info, session_factory.begin() as session:
         session.add(User(email=account.email, created_at=clock.now))
 
-    logged_text = "".join(traceback.format_exception(raised.value))
+    logged_text = "".join(traceback.format_exception(error_info.value))
     assert "Duplicate entry" in logged_text
     assert account.email not in logged_text
 

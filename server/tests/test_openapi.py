@@ -32,7 +32,7 @@ class RejectingNotificationVerifier:
 
 @pytest.fixture
 def store_verifiers(store_verifiers):
-    """Without a verifier, the notification route rightly answers 503."""
+    """Without a verifier, the notification route answers 503."""
     return replace(store_verifiers, app_store_notification_verifier=RejectingNotificationVerifier())
 
 

@@ -12,7 +12,7 @@ def run_scheduled_tasks(services):
 
 def test_schedule_purges_expired_scans(account, services, clock):
     account.create_scan()
-    clock.advance(days=8)
+    clock.advance_time(days=8)
 
     run_scheduled_tasks(services)
 

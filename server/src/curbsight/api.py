@@ -22,7 +22,7 @@ from curbsight.subscriptions.router import router as subscriptions_router
 from curbsight.usage.router import router as usage_router
 from curbsight.users.router import router as users_router
 
-# The upload route sets its own limit.
+# Fits the largest JSON body, an App Store notification. The upload route sets its own limit.
 MAX_BODY_BYTES = 128 * 1024
 
 # On the app, the limit would answer outside the middleware that gives a 413 the error shape.

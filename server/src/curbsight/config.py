@@ -10,6 +10,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from curbsight.subscriptions.settings import AppStoreSettings, GooglePlaySettings
 
 MIN_SECRET_LENGTH = 32
+# Rejects a repeated placeholder. 64 random hexadecimal digits have more distinct characters.
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 
 

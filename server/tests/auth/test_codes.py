@@ -65,13 +65,13 @@ def test_code_works_once_under_parallel_requests(client, code):
 
 
 def test_code_works_until_ten_minutes_have_passed(client, clock, code):
-    clock.advance(minutes=9, seconds=59)
+    clock.advance_time(minutes=9, seconds=59)
 
     assert verify_code(client, code).status_code == 200
 
 
 def test_code_expires_after_ten_minutes(client, clock, code):
-    clock.advance(minutes=10)
+    clock.advance_time(minutes=10)
 
     assert get_error(verify_code(client, code)) == (401, "code_expired", "code")
 

@@ -19,7 +19,7 @@ def test_token_signed_with_another_key_is_refused(client, account):
 
 @pytest.mark.parametrize(("day_count", "expected_status"), [(89, 200), (90, 401)])
 def test_token_expires_after_ninety_days(account, clock, day_count, expected_status):
-    clock.advance(days=day_count)
+    clock.advance_time(days=day_count)
 
     assert account.get("/me").status_code == expected_status
 
@@ -39,8 +39,8 @@ def test_sign_out_leaves_another_device_signed_in(account, sign_in):
 
 
 def test_purge_removes_only_expired_credentials(services, client, clock, account, sign_in):
-    client.post("/auth/code", json={"email": "visitor@example.org"})
-    clock.advance(days=90)
+    client.post("/auth/code", json={"email": "unregistered@example.org"})
+    clock.advance_time(days=90)
     sign_in(account.email)
 
     purge_expired_credentials(services)

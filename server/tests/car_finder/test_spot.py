@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from tests.support.account import LOCATION
-from tests.support.fakes import UNREADABLE
+from tests.support.fakes import EMPTY_READING
 
 
 def get_spot(account):
@@ -36,7 +36,7 @@ def test_zero_coordinates_are_a_location(account):
 
 
 def test_failed_scan_saves_no_spot(account, sign_reader):
-    sign_reader.reading = UNREADABLE
+    sign_reader.reading = EMPTY_READING
 
     account.create_scan(**LOCATION)
 
@@ -53,7 +53,7 @@ def test_older_pending_scan_does_not_replace_the_spot(account, clock):
 
 def test_spot_reports_a_newer_scan_without_a_location(account, clock):
     account.create_scan(**LOCATION)
-    clock.advance(hours=1)
+    clock.advance_time(hours=1)
 
     account.create_scan()
 
@@ -63,6 +63,6 @@ def test_spot_reports_a_newer_scan_without_a_location(account, clock):
 def test_spot_expires_with_its_scan(account, clock):
     account.create_scan(**LOCATION)
 
-    clock.advance(days=7)
+    clock.advance_time(days=7)
 
     assert get_spot(account) is None

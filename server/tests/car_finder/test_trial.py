@@ -14,7 +14,7 @@ def test_trial_does_not_start_without_a_spot(account):
 
 def test_trial_ends_thirty_days_after_the_first_spot(account, clock):
     account.create_scan(**LOCATION)
-    clock.advance(days=29)
+    clock.advance_time(days=29)
     account.create_scan(**LOCATION)
 
     assert get_access(account) == {"isAvailable": True, "trialEndsAt": "2027-02-11T20:00:00Z"}
@@ -23,7 +23,7 @@ def test_trial_ends_thirty_days_after_the_first_spot(account, clock):
 def test_spot_is_refused_after_the_trial(account, clock):
     account.create_scan(**LOCATION)
 
-    clock.advance(days=30)
+    clock.advance_time(days=30)
 
     assert get_error(account.get("/spot")) == (402, "trial_ended", None)
 
@@ -32,14 +32,14 @@ def test_deleting_the_first_spot_does_not_restart_the_trial(account, clock):
     scan = account.create_scan(**LOCATION)
     account.delete(f"/scans/{scan['id']}")
 
-    clock.advance(days=30)
+    clock.advance_time(days=30)
 
     assert get_access(account)["isAvailable"] is False
 
 
 def test_premium_restores_the_car_finder_after_the_trial(account, clock):
     account.create_scan(**LOCATION)
-    clock.advance(days=30)
+    clock.advance_time(days=30)
 
     account.buy_premium()
 

@@ -9,7 +9,7 @@ LINUX_ONLY = pytest.mark.skipif(sys.platform != "linux", reason="the prefork poo
 
 
 @pytest.mark.parametrize("pool", ["solo", pytest.param("prefork", marks=LINUX_ONLY)])
-def test_premium_scan_overtakes_a_queued_free_scan(
+def test_premium_scan_runs_before_a_queued_free_scan(
     premium_account, create_account, settings, executor, control_socket, start_worker, pool
 ):
     free_account = create_account()

@@ -48,13 +48,13 @@ def test_new_reminder_replaces_the_old_one(account, scan):
 
 
 def test_reminder_one_minute_from_now_is_accepted(account, clock, scan):
-    clock.advance(hours=1, minutes=44)
+    clock.advance_time(hours=1, minutes=44)
 
     assert account.save_reminder(scan).status_code == 200
 
 
 def test_reminder_less_than_one_minute_from_now_is_refused(account, clock, scan):
-    clock.advance(hours=1, minutes=44, seconds=1)
+    clock.advance_time(hours=1, minutes=44, seconds=1)
 
     assert get_error(account.save_reminder(scan)) == (422, "reminder_too_late", "leadMinutes")
 
@@ -92,7 +92,7 @@ def test_deadline_after_the_scan_deadline_is_refused(account, scan):
 
 
 def test_extended_deadline_is_accepted(account, clock):
-    clock.advance(hours=2)
+    clock.advance_time(hours=2)
     scan = account.create_scan()
 
     assert account.save_reminder(scan, deadline=scan["extendedParkUntil"]).status_code == 200
@@ -124,10 +124,10 @@ def test_deadline_after_09_00_has_no_evening_reminder(account, sign_reader):
     assert get_error(response) == (422, "invalid_request", "leadMinutes")
 
 
-def test_reminder_is_fired_once_its_time_has_come(account, clock, scan):
+def test_reminder_is_fired_at_its_fire_time(account, clock, scan):
     account.save_reminder(scan)
 
-    clock.advance(hours=1, minutes=45)
+    clock.advance_time(hours=1, minutes=45)
 
     assert get_reminder_state(account, scan) == "fired"
 

@@ -7,7 +7,7 @@ from curbsight.scans.analysis import analyze_scan
 from curbsight.signs.panel import Box
 from curbsight.signs.reading import UnreadPanel
 from curbsight.signs.rule import Rule, RuleKind, Side
-from tests.support.fakes import TWO_HOUR_RULE, UNREADABLE, FakeSignReader, raise_reader_error
+from tests.support.fakes import EMPTY_READING, TWO_HOUR_RULE, FakeSignReader, raise_reader_error
 from tests.support.photos import list_stored_photos
 
 
@@ -53,7 +53,7 @@ def test_prohibition_reports_when_parking_is_allowed(account, sign_reader):
 
 
 def test_limit_that_outlasts_its_window_reports_the_extended_deadline(account, clock):
-    clock.advance(hours=2)
+    clock.advance_time(hours=2)
 
     assert account.create_scan()["extendedParkUntil"] == "2027-01-13T10:00:00-05:00"
 
@@ -89,7 +89,7 @@ def test_very_low_confidence_fails_the_scan(account, sign_reader):
 
 
 def test_photo_without_rules_fails_as_unreadable(account, sign_reader):
-    sign_reader.reading = UNREADABLE
+    sign_reader.reading = EMPTY_READING
 
     assert account.create_scan()["failureReason"] == "unreadable"
 

@@ -7,7 +7,7 @@ NOT_FOUND = (404, "not_found", None)
 
 
 @pytest.fixture(autouse=True)
-def foreign_scan(sign_in):
+def other_user_scan(sign_in):
     return sign_in("other@example.com").create_scan(**LOCATION)
 
 
@@ -21,18 +21,18 @@ def foreign_scan(sign_in):
         ("DELETE", "/reminder"),
     ],
 )
-def test_scan_of_another_user_is_not_found(account, foreign_scan, method, suffix):
-    response = account.send_request(method, f"/scans/{foreign_scan['id']}{suffix}")
+def test_scan_of_another_user_is_not_found(account, other_user_scan, method, suffix):
+    response = account.send_request(method, f"/scans/{other_user_scan['id']}{suffix}")
 
     assert get_error(response) == NOT_FOUND
 
 
-def test_reminder_cannot_be_set_on_a_scan_of_another_user(account, foreign_scan):
-    assert get_error(account.save_reminder(foreign_scan)) == NOT_FOUND
+def test_reminder_cannot_be_set_on_a_scan_of_another_user(account, other_user_scan):
+    assert get_error(account.save_reminder(other_user_scan)) == NOT_FOUND
 
 
-def test_upload_cannot_reuse_a_scan_id_of_another_user(account, foreign_scan):
-    assert get_error(account.upload_scan(scan_id=foreign_scan["id"])) == NOT_FOUND
+def test_upload_cannot_reuse_a_scan_id_of_another_user(account, other_user_scan):
+    assert get_error(account.upload_scan(scan_id=other_user_scan["id"])) == NOT_FOUND
 
 
 def test_history_omits_the_scans_of_another_user(account):

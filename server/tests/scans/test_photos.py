@@ -76,8 +76,16 @@ def test_photo_is_stored_without_metadata(account, pole):
 
     response = account.get(f"/scans/{scan['id']}/photo")
 
+    assert b"PRIVATE" not in response.raise_for_status().content
+
+
+def test_png_upload_is_served_as_jpeg(account, pole):
+    scan = account.create_scan(photo=encode_image(pole, "PNG"))
+
+    response = account.get(f"/scans/{scan['id']}/photo")
+
     assert response.headers["Content-Type"] == "image/jpeg"
-    assert b"PRIVATE" not in response.content
+    assert Image.open(BytesIO(response.content)).format == "JPEG"
 
 
 def test_thumbnail_is_a_small_copy(account):

@@ -1,7 +1,7 @@
 import pytest
 from fastapi import status
 
-from tests.support.fakes import UNREADABLE
+from tests.support.fakes import EMPTY_READING
 
 
 @pytest.fixture
@@ -27,7 +27,7 @@ def test_each_stage_of_a_scan_is_reported(ready_websocket, account):
 
 
 def test_unreadable_scan_ends_with_the_failed_stage(ready_websocket, account, sign_reader):
-    sign_reader.reading = UNREADABLE
+    sign_reader.reading = EMPTY_READING
     account.create_scan()
 
     events = [ready_websocket.receive_json() for _ in range(4)]

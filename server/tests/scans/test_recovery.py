@@ -44,7 +44,7 @@ def test_recent_scan_is_not_queued_again(account, services, paused_queue):
     assert len(paused_queue.messages) == 1
 
 
-def test_completed_scan_is_left_alone(account, services, clock):
+def test_completed_scan_is_unchanged(account, services, clock):
     scan = account.create_scan()
     clock.now += MAX_ANALYSIS_DURATION
 
@@ -53,7 +53,7 @@ def test_completed_scan_is_left_alone(account, services, clock):
     assert account.get_scan(scan["id"]) == scan
 
 
-def test_scan_that_kills_every_worker_fails(account, services, clock, paused_queue, sign_reader):
+def test_scan_that_crashes_every_worker_fails(account, services, clock, paused_queue, sign_reader):
     sign_reader.on_read = sys.exit
     scan = account.create_scan()
 

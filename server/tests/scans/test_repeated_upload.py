@@ -1,11 +1,11 @@
 import pytest
 
-from tests.support.fakes import UNREADABLE, raise_reader_error
+from tests.support.fakes import EMPTY_READING, raise_reader_error
 from tests.support.photos import list_stored_photos
 
 
 @pytest.fixture
-def crashed_scan_id(account, sign_reader):
+def server_error_scan_id(account, sign_reader):
     sign_reader.on_read = raise_reader_error
     scan_id = account.create_scan()["id"]
     sign_reader.on_read = lambda: None
@@ -41,7 +41,7 @@ def test_repeat_of_a_queued_scan_is_not_queued_again(account, paused_queue):
 
 
 def test_repeat_of_an_unreadable_scan_is_not_read_again(account, sign_reader):
-    sign_reader.reading = UNREADABLE
+    sign_reader.reading = EMPTY_READING
     scan = account.create_scan()
 
     account.create_scan(scan_id=scan["id"])
@@ -51,25 +51,25 @@ def test_repeat_of_an_unreadable_scan_is_not_read_again(account, sign_reader):
 
 def test_repeat_of_an_expired_scan_returns_its_verdict(account, clock):
     scan = account.create_scan()
-    clock.advance(days=8)
+    clock.advance_time(days=8)
 
     assert account.create_scan(scan_id=scan["id"]) == scan
 
 
-def test_repeat_after_a_server_error_is_read_again(account, crashed_scan_id):
-    scan = account.create_scan(scan_id=crashed_scan_id)
+def test_repeat_after_a_server_error_is_read_again(account, server_error_scan_id):
+    scan = account.create_scan(scan_id=server_error_scan_id)
 
     assert (scan["status"], scan["failureReason"]) == ("done", None)
 
 
-def test_repeat_after_a_server_error_keeps_one_photo(account, settings, crashed_scan_id):
-    account.create_scan(scan_id=crashed_scan_id)
+def test_repeat_after_a_server_error_keeps_one_photo(account, settings, server_error_scan_id):
+    account.create_scan(scan_id=server_error_scan_id)
 
     assert len(list_stored_photos(settings)) == 1
 
 
-def test_repeat_after_a_server_error_cannot_exceed_the_quota(account, crashed_scan_id):
+def test_repeat_after_a_server_error_cannot_exceed_the_quota(account, server_error_scan_id):
     for _ in range(3):
         account.create_scan()
 
-    assert account.upload_scan(scan_id=crashed_scan_id).status_code == 402
+    assert account.upload_scan(scan_id=server_error_scan_id).status_code == 402

@@ -29,7 +29,7 @@ def test_free_scan_expires_seven_days_after_it_was_taken(account, clock):
 def test_free_scan_taken_eight_days_ago_is_absent_from_the_history(account, clock):
     account.create_scan()
 
-    clock.advance(days=8)
+    clock.advance_time(days=8)
 
     assert account.list_scans() == []
 
@@ -38,14 +38,14 @@ def test_free_scan_taken_eight_days_ago_is_absent_from_the_history(account, cloc
 def test_expired_scan_is_not_found_before_the_purge(account, clock, suffix):
     scan = account.create_scan()
 
-    clock.advance(days=7)
+    clock.advance_time(days=7)
 
     assert account.get(f"/scans/{scan['id']}{suffix}").status_code == 404
 
 
 def test_premium_scan_is_never_purged(premium_account, services, clock):
     premium_account.create_scan()
-    clock.advance(days=8)
+    clock.advance_time(days=8)
 
     retention.purge_expired_scans(services)
 
@@ -61,7 +61,7 @@ def test_scan_that_arrives_expired_still_gets_its_verdict(account, services, clo
     assert account.get_scan(scan["id"])["parkUntil"] == "2027-01-04T17:00:00-05:00"
 
 
-def test_scan_that_arrives_expired_stays_out_of_the_history(account, clock):
+def test_scan_that_arrives_expired_is_absent_from_the_history(account, clock):
     account.create_scan(taken_at=clock.now - timedelta(days=8))
 
     assert account.list_scans() == []
@@ -69,9 +69,9 @@ def test_scan_that_arrives_expired_stays_out_of_the_history(account, clock):
 
 def test_purge_removes_only_expired_scans_and_their_photos(account, services, settings, clock):
     account.create_scan()
-    clock.advance(days=2)
+    clock.advance_time(days=2)
     recent_scan = account.create_scan()
-    clock.advance(days=6)
+    clock.advance_time(days=6)
 
     retention.purge_expired_scans(services)
 
@@ -83,7 +83,7 @@ def test_purge_continues_past_one_batch(account, services, clock, monkeypatch):
     monkeypatch.setattr(retention, "BATCH_SIZE", 2)
     for _ in range(3):
         account.create_scan()
-    clock.advance(days=8)
+    clock.advance_time(days=8)
 
     retention.purge_expired_scans(services)
 

@@ -5,7 +5,7 @@ from PIL import Image
 
 from curbsight.scans.images import MAX_PHOTO_BYTES
 from tests.support.account import LOCATION
-from tests.support.fakes import UNREADABLE
+from tests.support.fakes import EMPTY_READING
 from tests.support.photos import BLANK_PHOTO, encode_image
 from tests.support.responses import get_error
 
@@ -71,14 +71,14 @@ def test_photo_one_byte_over_the_size_limit_is_refused(account):
 
 
 def test_unreadable_uploads_are_rate_limited(account, settings, sign_reader):
-    settings.upload_limit_per_user = "2/minute"
-    sign_reader.reading = UNREADABLE
+    settings.upload_limit_per_user = "2/hour"
+    sign_reader.reading = EMPTY_READING
 
     assert [account.upload_scan().status_code for _ in range(3)] == [200, 200, 429]
 
 
 def test_upload_rate_limit_is_per_user(account, settings, sign_in):
-    settings.upload_limit_per_user = "1/minute"
+    settings.upload_limit_per_user = "1/hour"
     account.create_scan()
 
     assert sign_in("other@example.com").upload_scan().status_code == 200

@@ -11,7 +11,7 @@ from tests.subscriptions.api import buy_from_app_store, get_tier, redeem_receipt
 @pytest.fixture
 def due_subscription(account, app_store, clock):
     subscription = buy_from_app_store(account, app_store)
-    clock.advance(days=1)
+    clock.advance_time(days=1)
     return subscription
 
 
@@ -19,7 +19,7 @@ def test_a_slow_response_does_not_overwrite_a_later_one(
     services, account, app_store, due_subscription, clock
 ):
     def store_refund():
-        clock.advance(seconds=1)
+        clock.advance_time(seconds=1)
         app_store.refund_subscription(due_subscription)
         redeem_receipt(account, "app_store", app_store.sign_transaction(due_subscription))
 

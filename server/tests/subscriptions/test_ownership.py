@@ -102,23 +102,23 @@ def test_another_account_can_restore_after_the_buyer_is_deleted(account, other_a
 
 
 def test_a_plan_change_deletes_the_replaced_subscription(account, google_play, session_factory):
-    replaced = buy_from_google_play(account, google_play)
+    old_subscription = buy_from_google_play(account, google_play)
 
-    replacement = buy_from_google_play(
-        account, google_play, resource_overrides={"linkedPurchaseToken": replaced.token}
+    new_subscription = buy_from_google_play(
+        account, google_play, resource_overrides={"linkedPurchaseToken": old_subscription.token}
     )
 
-    assert list_provider_refs(session_factory) == [replacement.token]
+    assert list_provider_refs(session_factory) == [new_subscription.token]
 
 
 def test_an_unpaid_plan_change_keeps_the_current_subscription(account, google_play):
-    current = buy_from_google_play(account, google_play)
+    subscription = buy_from_google_play(account, google_play)
 
     buy_from_google_play(
         account,
         google_play,
         state="PENDING_PURCHASE_CANCELED",
-        resource_overrides={"linkedPurchaseToken": current.token},
+        resource_overrides={"linkedPurchaseToken": subscription.token},
     )
 
     assert get_tier(account) == "premium"

@@ -30,7 +30,7 @@ def test_a_state_change_is_stored_within_a_day(
 ):
     subscription = buy_from_google_play(account, google_play)
     subscription.state = state
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     refresh_due_subscriptions(services)
 
@@ -50,7 +50,7 @@ def test_account_hold_grants_no_second_grace_period(services, account, google_pl
 
 def test_a_refund_is_stored_without_its_notification(services, account, app_store, clock):
     app_store.refund_subscription(buy_from_app_store(account, app_store))
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     refresh_due_subscriptions(services)
 
@@ -60,7 +60,7 @@ def test_a_refund_is_stored_without_its_notification(services, account, app_stor
 def test_a_subscription_that_is_not_due_is_not_fetched(services, account, google_play, clock):
     buy_from_google_play(account, google_play)
     google_play.purchase_requests.clear()
-    clock.advance(hours=23)
+    clock.advance_time(hours=23)
 
     refresh_due_subscriptions(services)
 
@@ -73,7 +73,7 @@ def test_a_failed_refresh_keeps_the_paid_period(
 ):
     buy_from_google_play(account, google_play)
     google_play.error_status = error_status
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     refresh_due_subscriptions(services)
 
@@ -91,7 +91,7 @@ def test_only_an_outage_postpones_the_stores_other_subscriptions(
     buy_from_google_play(account, google_play)
     google_play.purchase_requests.clear()
     google_play.error_status = error_status
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     refresh_due_subscriptions(services)
 
@@ -104,7 +104,7 @@ def test_an_outage_of_one_store_does_not_affect_the_other(
     buy_from_app_store(sign_in("other@example.com"), app_store)
     buy_from_google_play(account, google_play).state = "CANCELED"
     app_store.error_status = 503
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     refresh_due_subscriptions(services)
 

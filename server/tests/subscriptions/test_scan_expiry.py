@@ -15,7 +15,7 @@ def test_an_upgrade_clears_the_expiry_of_existing_scans(account, google_play, cl
     account.create_scan()
 
     buy_from_google_play(account, google_play)
-    clock.advance(days=8)
+    clock.advance_time(days=8)
 
     assert len(account.list_scans()) == 1
 
@@ -24,7 +24,7 @@ def test_an_upgrade_does_not_affect_another_users_scans(account, sign_in, google
     account.create_scan()
 
     buy_from_google_play(sign_in("other@example.com"), google_play)
-    clock.advance(days=8)
+    clock.advance_time(days=8)
 
     assert account.list_scans() == []
 
@@ -33,7 +33,7 @@ def test_an_expired_receipt_does_not_clear_the_expiry(account, google_play, cloc
     account.create_scan()
 
     buy_from_google_play(account, google_play, state="EXPIRED")
-    clock.advance(days=8)
+    clock.advance_time(days=8)
 
     assert account.list_scans() == []
 
@@ -43,10 +43,10 @@ def test_a_recovered_payment_clears_the_expiry(services, account, google_play, c
     account.create_scan()
     subscription.state = "ACTIVE"
     subscription.expiry_time += timedelta(days=30)
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     refresh_due_subscriptions(services)
-    clock.advance(days=8)
+    clock.advance_time(days=8)
 
     assert len(account.list_scans()) == 1
 
@@ -55,10 +55,10 @@ def test_a_downgrade_sets_no_expiry_on_existing_scans(services, account, google_
     subscription = buy_from_google_play(account, google_play)
     account.create_scan()
     subscription.state = "EXPIRED"
-    clock.advance(days=1)
+    clock.advance_time(days=1)
 
     refresh_due_subscriptions(services)
-    clock.advance(days=8)
+    clock.advance_time(days=8)
 
     assert len(account.list_scans()) == 1
 
@@ -67,7 +67,7 @@ def test_an_upgrade_during_the_purge_does_not_deadlock(
     services, engine, account, sign_in, google_play, clock
 ):
     account.create_scan()
-    clock.advance(days=8)
+    clock.advance_time(days=8)
     # In a small table, MySQL uses no secondary index.
     copy_scan(engine, sign_in("other@example.com").create_scan()["id"], copy_count=100)
 

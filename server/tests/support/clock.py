@@ -12,5 +12,5 @@ class FakeClock:
     def __call__(self):
         return self.now
 
-    def advance(self, **duration):
+    def advance_time(self, **duration):
         self.now += timedelta(**duration)

@@ -10,7 +10,7 @@ TWO_HOUR_RULE = Rule(
     max_minutes=120,
     raw_text="2 HR PARKING 8AM-6PM MON-SAT",
 )
-UNREADABLE = Reading(rules=(), confidence=0)
+EMPTY_READING = Reading(rules=(), confidence=0)
 
 
 def raise_reader_error():

@@ -41,7 +41,7 @@ def run_api(environment, *, app="dev.api:app", log_level="warning"):
         httpx2.Client(
             base_url=f"http://{LOOPBACK_HOST}:{port}",
             timeout=TIMEOUT_SECONDS,
-            # A shorter keep-alive than uvicorn's, so that no request meets a closing connection.
+            # A shorter keep-alive than uvicorn's, so that no request uses a closing connection.
             limits=httpx2.Limits(max_connections=None, keepalive_expiry=1),
             trust_env=False,
         ) as client,

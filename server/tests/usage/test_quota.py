@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.fakes import UNREADABLE
+from tests.support.fakes import EMPTY_READING
 from tests.support.photos import list_stored_photos
 from tests.support.responses import get_error
 
@@ -59,7 +59,7 @@ def test_premium_usage_has_no_limit(premium_account):
 
 
 def test_failed_scan_is_not_counted(account, sign_reader):
-    sign_reader.reading = UNREADABLE
+    sign_reader.reading = EMPTY_READING
 
     account.create_scan()
 
@@ -101,7 +101,7 @@ def test_backdated_scan_counts_today(account, clock):
 
 def test_scan_counts_on_the_day_that_it_completes(account, clock, paused_queue):
     account.create_scan()
-    clock.advance(hours=9)
+    clock.advance_time(hours=9)
 
     paused_queue.run_next_scan()
 

@@ -103,7 +103,7 @@ def test_staying_until_the_deadline_breaks_no_rule(scan):
 
 @SEEDED_SETTINGS
 @given(generate_scans())
-def test_verdict_is_no_exactly_when_parking_breaks_a_rule_at_once(scan):
+def test_verdict_is_no_exactly_when_parking_breaks_a_rule_immediately(scan):
     _, taken_at, _ = scan
 
     is_prohibited = evaluate_rules(*scan).headline.verdict is Verdict.NO

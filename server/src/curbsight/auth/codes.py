@@ -15,7 +15,7 @@ CODE_DIGIT_COUNT = 6
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
 
-# No round count protects a million possibilities, so the hash also covers the secret key.
+# Six digits can be brute-forced at any round count, so the hashed value includes the secret key.
 _hasher = CryptContext(schemes=["pbkdf2_sha256"], pbkdf2_sha256__rounds=10_000)
 
 

@@ -12,7 +12,7 @@ from curbsight.services import Services
 
 FREE_RETENTION = timedelta(days=7)
 BATCH_SIZE = 500
-# A younger file without a row can belong to an upload that has not committed yet.
+# A more recent file without a row can belong to an upload that has not committed yet.
 MIN_ORPHAN_AGE = timedelta(hours=1)
 
 
@@ -26,7 +26,7 @@ def delete_scans(session: Session, photo_store: PhotoStore, condition: ColumnEle
         .where(Scan.id.in_(scan_ids), condition)
         .with_for_update()
     ).all()
-    # Files go first: if one cannot be deleted, its row remains and a retry finds it.
+    # Files are deleted first: if that fails, their rows remain and a retry finds them.
     for row in rows:
         photo_store.delete_photo(row.photo_path)
     session.execute(delete(Scan).where(Scan.id.in_(row.id for row in rows)))

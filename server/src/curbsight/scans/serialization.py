@@ -11,10 +11,12 @@ from curbsight.reminders.schemas import ReminderDetail
 from curbsight.scans.models import Scan
 from curbsight.scans.schemas import ScanDetail, ScanRule, ScanSummary
 
-Schema = TypeVar("Schema", bound=BaseModel)
+SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
 
-def serialize_row(row: object, schema: type[Schema], timezone: str, **overrides: object) -> Schema:
+def serialize_row(
+    row: object, schema: type[SchemaT], timezone: str, **overrides: object
+) -> SchemaT:
     """Fill each field of `schema` from `overrides`, or else from the attribute of `row`."""
     fields = {}
     for name in schema.model_fields:

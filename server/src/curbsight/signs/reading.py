@@ -1,4 +1,4 @@
-"""The parser's output: the rules of one pole and how far to trust them."""
+"""The parser's output: the rules of one pole and their confidence."""
 
 from dataclasses import dataclass
 

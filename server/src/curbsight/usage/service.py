@@ -19,15 +19,20 @@ FREE_DAILY_SCAN_LIMIT = 3
 
 def get_usage(session: Session, user_id: UUID, tier: Tier, timezone: str, now: datetime) -> Usage:
     daily_usage = _get_daily_usage(session, user_id, timezone, now)
-    used = daily_usage.count
+    completed_count = daily_usage.count
     resets_at = datetime.combine(daily_usage.date + timedelta(days=1), time(), ZoneInfo(timezone))
     if tier is Tier.PREMIUM:
-        return Usage(used=used, limit=None, remaining=None, resets_at=resets_at)
+        return Usage(used=completed_count, limit=None, remaining=None, resets_at=resets_at)
     analyzing_count = session.execute(
         select(func.count()).where(Scan.user_id == user_id, Scan.status == ScanStatus.ANALYZING)
     ).scalar_one()
-    remaining = max(0, FREE_DAILY_SCAN_LIMIT - used - analyzing_count)
-    return Usage(used=used, limit=FREE_DAILY_SCAN_LIMIT, remaining=remaining, resets_at=resets_at)
+    remaining_count = max(0, FREE_DAILY_SCAN_LIMIT - completed_count - analyzing_count)
+    return Usage(
+        used=completed_count,
+        limit=FREE_DAILY_SCAN_LIMIT,
+        remaining=remaining_count,
+        resets_at=resets_at,
+    )
 
 
 def check_quota(session: Session, user_id: UUID, tier: Tier, timezone: str, now: datetime) -> None:
@@ -48,7 +53,7 @@ def record_completed_scan(session: Session, user_id: UUID, timezone: str, now: d
 def _get_daily_usage(session: Session, user_id: UUID, timezone: str, now: datetime) -> DailyUsage:
     """Return the current quota day's row, which is unsaved if the day has no scan yet."""
     local_date = now.astimezone(ZoneInfo(timezone)).date()
-    # A later date that is already in use wins, so a change of zone never moves the day backwards.
+    # A later stored date takes precedence, so a change of zone never moves the day backwards.
     daily_usage = session.scalar(
         select(DailyUsage)
         .where(DailyUsage.user_id == user_id, DailyUsage.date >= local_date)

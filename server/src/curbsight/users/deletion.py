@@ -1,4 +1,4 @@
-"""Account deletion: one transaction closes the account, then its data is erased."""
+"""Account deletion: one transaction deactivates the account, then its data is erased."""
 
 import logging
 from uuid import UUID
@@ -17,11 +17,11 @@ logger = logging.getLogger(__name__)
 
 
 def delete_account(services: Services, user: User) -> None:
-    _close_account(services, user)
+    _deactivate_account(services, user)
     try:
         _erase_account(services, user.id)
     except OUTAGE_ERRORS as error:
-        # The client cannot retry without its token, so erase_deleted_accounts finishes the job.
+        # The client cannot retry without its token, so erase_deleted_accounts retries instead.
         logger.error("The erasure of user %s is postponed: %r", user.id, error)
 
 
@@ -35,7 +35,7 @@ def erase_deleted_accounts(services: Services) -> None:
         _erase_account(services, user_id)
 
 
-def _close_account(services: Services, user: User) -> None:
+def _deactivate_account(services: Services, user: User) -> None:
     """Revoke the tokens, block further writes, and release the address for a new account."""
     with services.session_factory.begin() as session:
         # Before the user's lock, because sign-in locks these two rows in this order.

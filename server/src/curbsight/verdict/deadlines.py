@@ -47,7 +47,7 @@ def _list_violations(constraints: Sequence[Constraint], timeline: Timeline) -> I
         window = constraint.window
         if constraint.prohibition and window.end > timeline.taken_at:
             yield Deadline(max(window.start, timeline.taken_at), constraint.prohibition)
-        # The driver can pay a running meter now, but is away when the next one starts.
+        # Only a meter that is active at taken_at can be paid without returning to the car.
         if constraint.is_paid and window.start > timeline.taken_at:
             yield Deadline(window.start, MoveReason.METER_STARTS)
     yield from _list_limit_violations(constraints, timeline)

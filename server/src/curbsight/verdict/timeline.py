@@ -9,7 +9,7 @@ from curbsight.verdict.intervals import Interval, merge_intervals
 
 HORIZON_DAYS = 7
 # Covers an overnight window that starts the day before the scan or on the horizon's day.
-MARGIN = timedelta(days=3)
+WINDOW_MARGIN = timedelta(days=3)
 MINUTE = timedelta(minutes=1)
 
 
@@ -56,8 +56,8 @@ class Timeline:
 
     def _split_at_offset_change(self) -> tuple[Interval, Interval]:
         """Return the periods before and after the UTC offset changes; the second may be empty."""
-        start = self.taken_at.replace(second=0, microsecond=0) - MARGIN
-        minute_count = (self.horizon + MARGIN - start) // MINUTE
+        start = self.taken_at.replace(second=0, microsecond=0) - WINDOW_MARGIN
+        minute_count = (self.horizon + WINDOW_MARGIN - start) // MINUTE
         initial_offset = self._get_offset(start)
 
         def has_offset_changed(minute_index: int) -> bool:

@@ -35,7 +35,7 @@ def test_requests_the_access_token_with_a_signed_assertion(google_play, service_
 
 def test_reuses_an_unexpired_access_token(google_play, service_account, clock):
     service_account.get_access_token()
-    clock.advance(minutes=58)
+    clock.advance_time(minutes=58)
     service_account.get_access_token()
 
     assert len(google_play.token_requests) == 1
@@ -43,7 +43,7 @@ def test_reuses_an_unexpired_access_token(google_play, service_account, clock):
 
 def test_replaces_an_access_token_before_it_expires(google_play, service_account, clock):
     service_account.get_access_token()
-    clock.advance(minutes=59)
+    clock.advance_time(minutes=59)
     service_account.get_access_token()
 
     assert len(google_play.token_requests) == 2

@@ -1,4 +1,4 @@
-"""The interfaces through which the server asks a store about a purchase."""
+"""The interfaces through which the server fetches a purchase from a store."""
 
 from typing import Protocol
 
