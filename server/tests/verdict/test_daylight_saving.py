@@ -1,8 +1,10 @@
 from datetime import datetime
+from zoneinfo import ZoneInfo
 
 import pytest
 
 from curbsight.signs.rule import RuleKind
+from curbsight.verdict.evaluation import evaluate_rules
 from tests.verdict.builders import build_rule, evaluate_headline
 
 
@@ -39,3 +41,13 @@ def test_window_in_the_repeated_hour_applies_twice():
     rule = build_rule(RuleKind.NO_PARKING, 1, 1.5)
 
     assert get_park_until(rule, "2027-11-07T01:45-04:00") == "2027-11-07T01:00:00-05:00"
+
+
+def test_time_zone_rules_do_not_depend_on_the_operating_system():
+    """Databases older than 2026 put Vancouver at UTC-8 in winter."""
+    rule = build_rule(RuleKind.NO_PARKING, 16, 18)
+    taken_at = datetime.fromisoformat("2027-01-12T20:00Z")
+
+    headline = evaluate_rules([rule], taken_at, ZoneInfo("America/Vancouver")).headline
+
+    assert headline.park_until.isoformat() == "2027-01-12T16:00:00-07:00"
