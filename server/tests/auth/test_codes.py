@@ -151,8 +151,11 @@ def test_invalid_address_is_refused(client, email):
     assert get_error(request_code(client, email)) == (422, "invalid_request", "email")
 
 
-def test_addresses_match_regardless_of_case_and_outer_spaces(sign_in):
-    assert sign_in("  Driver@Example.COM ").id == sign_in("driver@example.com").id
+@pytest.mark.parametrize(
+    "email", ["  Driver@Example.COM ", "driver@example.com\r\n", "\u202adriver@example.com\u202c"]
+)
+def test_addresses_match_regardless_of_case_and_invisible_characters(sign_in, email):
+    assert sign_in(email).id == sign_in("driver@example.com").id
 
 
 def test_addresses_that_differ_by_an_accent_are_different_accounts(sign_in):

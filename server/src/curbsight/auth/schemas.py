@@ -1,23 +1,38 @@
+import unicodedata
 from typing import Annotated
 
-from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
 
 from curbsight.schemas import CamelModel
 from curbsight.users.models import MAX_EMAIL_LENGTH
 
 # Longer than a code, so that a mistyped code is reported as wrong rather than as malformed.
 MAX_CODE_INPUT_LENGTH = 32
+# Zero-width spaces and direction marks, which phones add to copied text.
+FORMAT_CATEGORY = "Cf"
 
 
-def _normalize_email(email: str) -> str:
+def _normalize_email(value: object) -> object:
+    if not isinstance(value, str):
+        return value
+    visible_characters = (
+        character for character in value if unicodedata.category(character) != FORMAT_CATEGORY
+    )
+    return "".join(visible_characters).strip().lower()
+
+
+def _reject_encoded_word(email: str) -> str:
     # Mail software decodes an RFC 2047 encoded word, which would change the recipient.
     if "=?" in email:
         raise ValueError("must not contain an encoded word")
-    return email.lower()
+    return email
 
 
 EmailAddress = Annotated[
-    EmailStr, AfterValidator(_normalize_email), Field(max_length=MAX_EMAIL_LENGTH)
+    EmailStr,
+    Field(max_length=MAX_EMAIL_LENGTH),
+    BeforeValidator(_normalize_email),
+    AfterValidator(_reject_encoded_word),
 ]
 
 
