@@ -34,6 +34,8 @@ def test_harmless_text_gives_no_warning(text):
         pytest.param("NO PARKING 6-8AM MON XQZ", id="garbled day"),
         pytest.param("NO PARKING 6-8AM MON-FRI 1-2PM", id="hours without their days"),
         pytest.param("NO PARKING 6AM-5PM 9AM-1PM SAT", id="overlapping hours"),
+        pytest.param("NO PARKING\nTHURSDAV", id="corrected day without hours"),
+        pytest.param("3P 9AM-5PM\nMON-FRI\n93 67\nSAT", id="garbled row"),
         pytest.param("NO PARKING 6AM-15PM", id="impossible hour"),
         pytest.param("NO PARKING 6-8AM HOLIDAYS", id="holidays without days"),
         pytest.param("NO PARKING EXCEPT SUN 9AM-1PM", id="hours of the ban or of the exception"),

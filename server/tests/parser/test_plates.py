@@ -80,3 +80,9 @@ def test_payment_heading_covers_every_limit_below_it():
     reading = parse_pole("PAY TO PARK 1 HOUR LIMIT 9AM-3PM 3 HOUR LIMIT 3PM-9PM")
 
     assert [rule.kind for rule in reading.rules] == [RuleKind.METER, RuleKind.METER]
+
+
+def test_meter_sign_without_hours_is_not_a_payment_plate():
+    reading = parse_pole("3P METER 9AM-3PM", "METERED PARKING")
+
+    assert [format_hours(rule) for rule in reading.rules] == ["09:00-15:00", "00:00-24:00"]

@@ -1,6 +1,6 @@
 """Checks of a regulation's meaning. Each returns True if it finds a serious reason for doubt."""
 
-from itertools import permutations, takewhile
+from itertools import dropwhile, permutations, takewhile
 
 from curbsight.parser.clauses import (
     ANY_TIME,
@@ -14,6 +14,7 @@ from curbsight.parser.clauses import (
 )
 from curbsight.parser.semantics.regulation import Regulation
 from curbsight.parser.semantics.schedule import split_rows
+from curbsight.parser.vocabulary import TokenKind
 from curbsight.parser.windows import measure_duration
 from curbsight.signs.rule import MINUTES_PER_HOUR, RuleKind
 
@@ -28,8 +29,7 @@ def _has_unknown_qualifier(regulation: Regulation) -> bool:
         return False
     if len(regulation.unknown_words) > 1 or not regulation.schedule:
         return True
-    body = takewhile(lambda clause: clause is not regulation.schedule[-1], regulation.clauses)
-    return bool(Regulation(tuple(body)).unknown_words)
+    return bool(_get_body(regulation).unknown_words)
 
 
 def _has_unknown_users(regulation: Regulation) -> bool:
@@ -68,15 +68,30 @@ def _has_overlapping_hours(regulation: Regulation) -> bool:
     )
 
 
-def _has_incomplete_schedule(regulation: Regulation) -> bool:
-    clause_types = set(map(type, regulation.schedule))
-    if regulation.kind is RuleKind.STREET_CLEANING:
-        return clause_types in (set(), {Days}, {TimeRange})
-    has_lost_hours = clause_types == {Days} and regulation.has_type(Unexplained)
-    has_lost_days = any(
-        not days.days and not days.is_excluded for days in regulation.get_clauses(Days)
+def _has_garbled_row(regulation: Regulation) -> bool:
+    """A spare number inside the schedule is what remains of a row."""
+    if not regulation.schedule:
+        return False
+    body = dropwhile(
+        lambda clause: clause is not regulation.schedule[0], _get_body(regulation).clauses
     )
-    return has_lost_hours or has_lost_days
+    return any(
+        isinstance(clause, Unexplained) and clause.token.kind is TokenKind.NUMBER for clause in body
+    )
+
+
+def _has_incomplete_cleaning(regulation: Regulation) -> bool:
+    """Street cleaning always has both hours and days."""
+    clause_types = set(map(type, regulation.schedule))
+    return regulation.kind is RuleKind.STREET_CLEANING and clause_types in (
+        set(),
+        {Days},
+        {TimeRange},
+    )
+
+
+def _has_holidays_alone(regulation: Regulation) -> bool:
+    return any(not days.days and not days.is_excluded for days in regulation.get_clauses(Days))
 
 
 def _has_lost_heading(regulation: Regulation) -> bool:
@@ -101,6 +116,14 @@ def _has_implausible_hours(regulation: Regulation) -> bool:
     )
 
 
+def _get_body(regulation: Regulation) -> Regulation:
+    """Return the part above the last clause of the schedule, which must not be empty."""
+    last_clause = regulation.schedule[-1]
+    return Regulation(
+        tuple(takewhile(lambda clause: clause is not last_clause, regulation.clauses))
+    )
+
+
 REGULATION_CHECKS = (
     _has_unknown_qualifier,
     _has_unknown_users,
@@ -108,7 +131,9 @@ REGULATION_CHECKS = (
     _has_unclear_exception,
     _has_uneven_rows,
     _has_overlapping_hours,
-    _has_incomplete_schedule,
+    _has_garbled_row,
+    _has_incomplete_cleaning,
+    _has_holidays_alone,
     _has_lost_heading,
     _has_ambiguous_number,
     _has_implausible_hours,

@@ -2,7 +2,7 @@
 
 from itertools import pairwise
 
-from curbsight.parser.clauses import Arrow
+from curbsight.parser.clauses import Arrow, Days
 from curbsight.parser.semantics.sign import Sign
 from curbsight.parser.vocabulary import TokenKind
 
@@ -64,6 +64,12 @@ def _has_lost_day(sign: Sign) -> bool:
     )
 
 
+def _has_lost_hours(sign: Sign) -> bool:
+    """Days without hours are rare, so they are trusted only on a cleanly read sign."""
+    has_days_alone = any(set(map(type, item.schedule)) == {Days} for item in sign.regulations)
+    return has_days_alone and (_has_corrected_word(sign) or _has_unexplained_text(sign))
+
+
 def _has_unassigned_arrow(sign: Sign) -> bool:
     """One regulation has an arrow, which may or may not be meant for the others too."""
     return len({regulation.has_type(Arrow) for regulation in sign.regulations}) > 1
@@ -81,6 +87,7 @@ SERIOUS_SIGN_CHECKS = (
     _has_stray_keyword,
     _has_garbled_schedule,
     _has_lost_day,
+    _has_lost_hours,
     _has_unassigned_arrow,
 )
 MINOR_SIGN_CHECKS = (_has_corrected_word, _has_unexplained_text)

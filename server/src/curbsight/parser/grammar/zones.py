@@ -69,7 +69,11 @@ def _parse_name(cursor: Cursor) -> Zone | None:
         and not cursor.is_at_line_start
         and cursor.has_kind(TokenKind.FILLER, TokenKind.UNKNOWN, TokenKind.DASH)
     )
-    return None if starts_other_text or cursor.has_kind(TokenKind.MERIDIEM) else Zone(name)
+    is_serial_number = cursor.has_kind(TokenKind.DASH) and cursor.has_kind(
+        TokenKind.NUMBER, offset=1
+    )
+    is_time = cursor.has_kind(TokenKind.MERIDIEM)
+    return None if starts_other_text or is_serial_number or is_time else Zone(name)
 
 
 def _is_name_part(token: Token) -> bool:

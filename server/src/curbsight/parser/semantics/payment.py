@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from curbsight.parser.clauses import Arrow, Heading, Marker, ScheduleClause, TimeLimit
+from curbsight.parser.clauses import Heading, Marker, TimeLimit
 from curbsight.parser.semantics.sign import Sign
 from curbsight.signs.rule import RuleKind
 
@@ -24,10 +24,8 @@ def apply_payment_instructions(signs: Sequence[Sign]) -> list[Sign]:
 
 def _is_payment_plate(sign: Sign) -> bool:
     regulation, *others = sign.regulations
-    # The arrow of PAY AT METER points to the meter; that of PAY TO PARK marks the paid side.
-    marks_side = regulation.has_type(Arrow) and regulation.has_clause(Heading.PAYMENT)
-    has_terms = regulation.has_type(ScheduleClause | TimeLimit) or regulation.applies_at_other_times
-    return regulation.kind is RuleKind.METER and not (others or marks_side or has_terms)
+    has_terms = bool(others or regulation.schedule) or regulation.applies_at_other_times
+    return set(regulation.headings) == {Heading.PAYMENT_INSTRUCTION} and not has_terms
 
 
 def _add_payment(sign: Sign, has_plate: bool) -> Sign:
