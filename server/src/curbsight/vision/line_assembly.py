@@ -16,8 +16,11 @@ MAX_GAP = 1.5
 MIN_OVERLAP_Y = 0.8
 MIN_SAME_FONT_HEIGHT_RATIO = 0.7
 # A smaller font belongs to the line only if it is about two characters: AM, PM, TO or minutes.
-MAX_AFFIX_ASPECT_RATIO = 1.8
+MAX_AFFIX_ASPECT_RATIO = 2.2
 MIN_AFFIX_HEIGHT_RATIO = 0.3
+# A box of at least this shape is a word, and a line's crop shows it if it covers this much of it.
+MIN_WORD_ASPECT_RATIO = 1.6
+MIN_WORD_COVERAGE = 0.6
 # The color difference, of 255, along a ruled line or the edge of a colored field.
 MIN_DIVIDER_CONTRAST = 15
 
@@ -35,8 +38,8 @@ def _has_stacked_words(bounds: Rectangle, boxes: Sequence[TextBox]) -> bool:
     words = [
         box.rectangle
         for box in boxes
-        if box.rectangle.aspect_ratio > MAX_AFFIX_ASPECT_RATIO
-        and bounds.measure_coverage(box.rectangle) > 0.6
+        if box.rectangle.aspect_ratio > MIN_WORD_ASPECT_RATIO
+        and bounds.measure_coverage(box.rectangle) > MIN_WORD_COVERAGE
     ]
     return any(
         first.measure_overlap_x(second) > 0
@@ -52,8 +55,11 @@ def _is_same_line(first: TextBox, second: TextBox, image: MatLike) -> bool:
         return False
     if short.height > MIN_SAME_FONT_HEIGHT_RATIO * tall.height:
         return not _has_divider(short, tall, image)
+    # A short word beside a lone numeral is its unit, which the recognizer would skip.
+    is_unit = tall.aspect_ratio < MIN_WORD_ASPECT_RATIO < short.aspect_ratio
     return (
-        short.aspect_ratio < MAX_AFFIX_ASPECT_RATIO
+        not is_unit
+        and short.aspect_ratio < MAX_AFFIX_ASPECT_RATIO
         and short.height > MIN_AFFIX_HEIGHT_RATIO * tall.height
     )
 

@@ -27,6 +27,8 @@ MIN_PICTOGRAM_SCORE = 0.5
 TRUSTED_SCORE = 0.9
 # The fraction of an element that another must cover for both to claim the same pixels.
 MIN_CONFLICT_COVERAGE = 0.6
+# Higher, since a text box may overlap most of an arrow that is printed next to it.
+MIN_LETTER_COVERAGE = 0.85
 
 
 def is_noise_box(box: Rectangle, symbols: Sequence[DetectedSymbol], sign_width: float) -> bool:
@@ -83,7 +85,7 @@ def _is_small_print(phrase: Phrase, sign_width: float) -> bool:
 
 def _is_part_of(phrase: Phrase, other: Phrase) -> bool:
     return (
-        phrase.text != other.text
+        phrase.rectangle.area < other.rectangle.area
         and phrase.text in other.text
         and other.rectangle.measure_coverage(phrase.rectangle) > MIN_CONFLICT_COVERAGE
     )
@@ -92,5 +94,5 @@ def _is_part_of(phrase: Phrase, other: Phrase) -> bool:
 def _is_letter_of(symbol: DetectedSymbol, phrase: Phrase) -> bool:
     return (
         symbol.score < TRUSTED_SCORE <= phrase.score
-        and phrase.rectangle.measure_coverage(symbol.rectangle) > 0.85
+        and phrase.rectangle.measure_coverage(symbol.rectangle) > MIN_LETTER_COVERAGE
     )

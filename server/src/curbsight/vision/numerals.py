@@ -13,7 +13,7 @@ from curbsight.vision.geometry import Rectangle, TextBox
 from curbsight.vision.ocr import OcrEngine
 from curbsight.vision.rectification import PoleView
 
-BARE_UNIT_PATTERN = re.compile(r"HOUR|HR|MIN")
+BARE_UNIT_PATTERN = re.compile(r"HOU|HR|MIN")
 NUMERAL_PATTERN = re.compile(r"(?P<number>[1-9]\d?)\s*(?P<rest>PARK.*|METER.*|)")
 # The unit is right of the panel's center by at least this many panel widths if a number is
 # printed beside it. A centered unit has its number on the line above.

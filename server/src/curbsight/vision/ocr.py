@@ -26,9 +26,9 @@ PANEL_SEARCH_WIDTH = 1.55
 MIN_PANEL_SCALE = 0.75
 MAX_PANEL_SCALE = 2
 MAX_PANEL_PIXEL_COUNT = 350_000
-# Equalizes sunlit and shaded parts of a sign without amplifying sensor noise into text.
-CLAHE_CLIP_LIMIT = 3
-CLAHE_GRID_SIZE = (3, 3)
+# The range between these percentiles is stretched, but a blank area's noise is not amplified.
+CONTRAST_PERCENTILES = (2, 98)
+MIN_CONTRAST_RANGE = 40
 # The (horizontal stretch, side margin in box heights) of each successive reading of a line.
 # Signs use condensed type, which the recognizer reads better when it is widened.
 CROP_VARIANTS = ((1.4, 0.15), (1.0, 0.0), (1.8, 0.1))
@@ -97,8 +97,10 @@ def _enhance_contrast(image: MatLike) -> MatLike:
     # Faded red, green and blue are each darkest in another channel.
     red, green, blue = cv2.split(image)
     darkest = cv2.min(cv2.min(red, green), blue)
-    equalized = cv2.createCLAHE(CLAHE_CLIP_LIMIT, CLAHE_GRID_SIZE).apply(darkest)
-    return cv2.cvtColor(equalized, cv2.COLOR_GRAY2RGB)
+    dark, light = np.percentile(darkest[::4, ::4], CONTRAST_PERCENTILES)
+    gain = 255 / max(light - dark, MIN_CONTRAST_RANGE)
+    stretched = cv2.addWeighted(darkest, gain, darkest, 0, -dark * gain)
+    return cv2.cvtColor(stretched, cv2.COLOR_GRAY2RGB)
 
 
 def _crop_box(view: PoleView, box: TextBox, stretch: float, margin: float) -> MatLike:

@@ -2,7 +2,8 @@
 
 from collections.abc import Sequence
 
-from curbsight.vision.content import PanelContent
+from curbsight.vision.content import PanelContent, Phrase
+from curbsight.vision.gaps import find_printed_gaps
 from curbsight.vision.geometry import Rectangle, TextBox
 from curbsight.vision.line_assembly import join_fragments
 from curbsight.vision.noise import is_noise_box, remove_noise_phrases, remove_noise_symbols
@@ -26,24 +27,18 @@ def read_panel(
     engine: OcrEngine, view: PoleView, panel: PanelContent, rectangles: Sequence[Rectangle]
 ) -> PanelContent:
     """Replace the phrases that `panel` has from the scan. `rectangles` lists every panel."""
-    search_area = panel.rectangle.add_margin(SEARCH_MARGIN, SEARCH_MARGIN)
-    nearby_boxes = engine.detect_boxes(view, search_area)
-    detected_boxes = group_by_panel(nearby_boxes, rectangles)[panel.rectangle]
-    missed_boxes = [
-        phrase.box
-        for phrase in panel.phrases
-        if phrase.score > 0
-        and panel.rectangle.measure_coverage(phrase.rectangle) > MIN_SCANNED_COVERAGE
-        and not _is_detected(phrase.rectangle, detected_boxes)
+    boxes = _detect_own_boxes(engine, view, panel.rectangle, panel, rectangles)
+    boxes += [phrase.box for phrase in panel.phrases if _is_missed(phrase, panel, boxes)]
+    phrases = _read_boxes(engine, view, boxes, panel)
+
+    contents = [
+        item.rectangle for item in (*phrases, *remove_noise_symbols(panel.symbols, phrases))
     ]
-    sign_width = min(panel.rectangle.width, MAX_SIGN_WIDTH * view.line_width)
-    boxes = [
-        box
-        for box in detected_boxes + missed_boxes
-        if not is_noise_box(box.rectangle, panel.symbols, sign_width)
-    ]
-    phrases = engine.read_boxes(view, join_fragments(boxes, view.image), panel.phrases)
-    phrases = remove_noise_phrases(phrases, panel.symbols, sign_width)
+    for gap in find_printed_gaps(view.image, panel.rectangle, contents):
+        gap_boxes = _detect_own_boxes(engine, view, gap, panel, rectangles)
+        gap_phrases = _read_boxes(engine, view, gap_boxes, panel)
+        phrases += [phrase for phrase in gap_phrases if phrase.parking_word_count]
+
     return PanelContent(
         panel.rectangle,
         attach_numerals(engine, view, panel.rectangle, phrases),
@@ -51,10 +46,38 @@ def read_panel(
     )
 
 
-def _is_detected(line: Rectangle, boxes: Sequence[TextBox]) -> bool:
-    coverage = sum(
+def _detect_own_boxes(
+    engine: OcrEngine,
+    view: PoleView,
+    area: Rectangle,
+    panel: PanelContent,
+    rectangles: Sequence[Rectangle],
+) -> list[TextBox]:
+    nearby_boxes = engine.detect_boxes(view, area.add_margin(SEARCH_MARGIN, SEARCH_MARGIN))
+    own_boxes = group_by_panel(nearby_boxes, rectangles)[panel.rectangle]
+    return [box for box in own_boxes if area.top < box.rectangle.center_y < area.bottom]
+
+
+def _read_boxes(
+    engine: OcrEngine, view: PoleView, boxes: Sequence[TextBox], panel: PanelContent
+) -> list[Phrase]:
+    sign_width = min(panel.rectangle.width, MAX_SIGN_WIDTH * view.line_width)
+    text_boxes = [
+        box for box in boxes if not is_noise_box(box.rectangle, panel.symbols, sign_width)
+    ]
+    phrases = engine.read_boxes(view, join_fragments(text_boxes, view.image), panel.phrases)
+    return remove_noise_phrases(phrases, panel.symbols, sign_width)
+
+
+def _is_missed(scanned: Phrase, panel: PanelContent, boxes: Sequence[TextBox]) -> bool:
+    line = scanned.rectangle
+    detected_coverage = sum(
         box.rectangle.measure_coverage(line)
         for box in boxes
         if box.rectangle.height < MAX_SAME_LINE_HEIGHT_RATIO * line.height
     )
-    return coverage >= MIN_DETECTED_COVERAGE
+    return (
+        scanned.score > 0
+        and detected_coverage < MIN_DETECTED_COVERAGE
+        and panel.rectangle.measure_coverage(line) > MIN_SCANNED_COVERAGE
+    )

@@ -41,7 +41,10 @@ def are_on_same_pole(first: PanelContent, second: PanelContent) -> bool:
     overlap = narrow.measure_overlap_x(wide) / narrow.width
     is_stacked = overlap > MIN_STACKED_OVERLAP
     is_side_by_side = overlap > -MAX_SIDE_BY_SIDE_GAP and narrow.shares_row(wide)
-    return wide.width < MAX_PANEL_WIDTH_RATIO * narrow.width and (is_stacked or is_side_by_side)
+    # A sign's rectangle may be too wide, since it includes background.
+    are_signs = min(first.parking_word_count, second.parking_word_count) > 1
+    are_alike = are_signs or wide.width < MAX_PANEL_WIDTH_RATIO * narrow.width
+    return are_alike and (is_stacked or is_side_by_side)
 
 
 def _are_phrases_near(first: Phrase, second: Phrase) -> bool:

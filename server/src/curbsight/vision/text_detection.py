@@ -11,9 +11,9 @@ from curbsight.vision.runtime import create_session, load_ocr_model, run_ocr_mod
 
 MODEL_FILE_NAME = "PP-OCRv6_det_small.onnx"
 MODEL_STRIDE = 32
-# Both are below PP-OCR's defaults (0.3 and 0.5), which drop faded lines and lone digits.
-MIN_PIXEL_PROBABILITY = 0.2
-MIN_BOX_PROBABILITY = 0.3
+# Lower values merge a tall numeral with the lines beside it. PP-OCR's second threshold, on each
+# box's mean, is omitted: it drops faded lines and lone digits.
+MIN_PIXEL_PROBABILITY = 0.35
 # The network marks a shrunk core of each line. DB restores it by area * ratio / perimeter.
 UNCLIP_RATIO = 1.4
 MIN_CORE_AREA = 6
@@ -42,10 +42,7 @@ class TextDetector:
         for label, (left, top, width, height, core_area) in enumerate(statistics[1:], start=1):
             window = np.s_[top : top + height, left : left + width]
             core = labels[window] == label
-            if (
-                core_area >= MIN_CORE_AREA
-                and probabilities[window][core].mean() >= MIN_BOX_PROBABILITY
-            ):
+            if core_area >= MIN_CORE_AREA:
                 pixel_centers = np.argwhere(core)[:, ::-1] + (left + 0.5, top + 0.5)
                 boxes.append(_fit_box(area.corners[0] + pixel_centers * pixel_size, pixel_size))
         return boxes
