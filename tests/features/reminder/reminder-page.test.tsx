@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildReading, buildSide } from '@dev/in-memory-api/builders';
 import { getCannedTime } from '@dev/in-memory-api/canned-week';
 import { READINGS } from '@dev/in-memory-api/readings';
 import {
@@ -116,6 +117,16 @@ describe('deadline', () => {
     expect(screen.getByRole('timer')).toHaveTextContent(/16:00.*Time is up/);
   });
 
+  it('counts added time from now after the paid time has run out', async () => {
+    const { user, device } = await renderReminder(READINGS.meter);
+    await selectOption(user, '1 hour');
+    await setClock(device, getTimeToday('16:30'));
+
+    await pressButton(user, '5 minutes more');
+
+    expect(screen.getByText('Paid until 16:35')).toBeOnTheScreen();
+  });
+
   it('has no paid time without a meter', async () => {
     await renderReminder();
 
@@ -149,6 +160,30 @@ describe('deadline', () => {
     await selectOption(user, /Left/);
 
     expect(screen.getByText('Set for the right side, not this one')).toBeOnTheScreen();
+  });
+});
+
+describe('a meter that has no end and no limit', () => {
+  const reading = buildReading({
+    sides: [buildSide({ verdict: 'yes_limited', isPaymentRequired: true })],
+  });
+
+  it('defaults to the shortest paid time', async () => {
+    await renderReminder(reading);
+
+    expect(screen.getByText('Paid until 15:30')).toBeOnTheScreen();
+  });
+
+  it('has no maximum paid time', async () => {
+    await renderReminder(reading);
+
+    expect(screen.queryByRole('radio', { name: 'Max' })).toBeNull();
+  });
+
+  it('shows the paid time on the verdict', async () => {
+    await renderSavedReminder(reading);
+
+    expect(getVerdictCard()).toHaveTextContent(/Park until 15:30/);
   });
 });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@tests/support/render-app';
-import { openTab, pressButton, returnToForeground } from '@tests/support/steps';
+import { pressButton, returnToForeground } from '@tests/support/steps';
 
 const FRAMING_HINT = 'Fit every sign on the pole in the frame';
 

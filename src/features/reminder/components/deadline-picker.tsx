@@ -5,7 +5,7 @@ import { ChipGroup } from '@/components/chip-group';
 import { Section } from '@/components/section';
 import { PaidTimePicker } from '@/features/reminder/components/paid-time-picker';
 import { createPaidDeadline } from '@/features/reminder/lib/paid-time';
-import { type Deadline, listDeadlines } from '@/lib/deadlines';
+import { type Deadline, isUnlimitedMeter, listDeadlines } from '@/lib/deadlines';
 import { formatTimeAndDay } from '@/lib/time';
 import { useServices } from '@/services';
 
@@ -35,6 +35,7 @@ export function DeadlinePicker({
     <>
       {sideVerdict.isPaymentRequired && (
         <PaidTimePicker
+          hasMaximum={!isUnlimitedMeter(sideVerdict)}
           now={now}
           onChange={onChange}
           paidDeadline={paidDeadline}

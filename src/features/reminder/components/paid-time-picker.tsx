@@ -1,3 +1,4 @@
+import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,23 +8,19 @@ import { ChipGroup } from '@/components/chip-group';
 import { IconButton } from '@/components/icon-button';
 import { Section } from '@/components/section';
 import { Spacing } from '@/constants/design';
-import { createPaidDeadline } from '@/features/reminder/lib/paid-time';
+import { createPaidDeadline, PAID_TIME_PRESETS } from '@/features/reminder/lib/paid-time';
 import type { Deadline } from '@/lib/deadlines';
 import { addMinutes, formatTimeAndDay, hasPassed } from '@/lib/time';
 import { useServices } from '@/services';
 
 const STEP_MINUTES = 5;
-const PRESETS = [
-  { minutes: 30, label: '30 min' },
-  { minutes: 60, label: '1 hour' },
-  { minutes: 120, label: '2 hours' },
-];
 
 interface PaidTimePickerProps {
   /** The presets count from this timestamp. */
   parkedAt: string;
   postedDeadline: Deadline;
   paidDeadline: Deadline;
+  hasMaximum: boolean;
   now: Date;
   onChange: (deadline: Deadline) => void;
 }
@@ -32,15 +29,20 @@ export function PaidTimePicker({
   parkedAt,
   postedDeadline,
   paidDeadline,
+  hasMaximum,
   now,
   onChange,
 }: PaidTimePickerProps): ReactElement {
   const { locale } = useServices();
-  const options = PRESETS.map(({ minutes, label }) => {
+  const options = PAID_TIME_PRESETS.map(({ minutes, label }) => {
     const { timestamp } = createPaidDeadline(addMinutes(parkedAt, minutes), postedDeadline);
     return { value: timestamp, label, isDisabled: hasPassed(timestamp, now) };
   }).filter(({ value }) => value !== postedDeadline.timestamp);
+  const maximumOption = { value: postedDeadline.timestamp, label: 'Max' };
   const earlierTimestamp = addMinutes(paidDeadline.timestamp, -STEP_MINUTES);
+  // Time that is added after the paid time has run out counts from now.
+  const overdueMinutes = Math.max(0, moment(now).diff(paidDeadline.timestamp, 'minutes'));
+  const laterTimestamp = addMinutes(paidDeadline.timestamp, overdueMinutes + STEP_MINUTES);
 
   function selectTimestamp(timestamp: string): void {
     onChange(createPaidDeadline(timestamp, postedDeadline));
@@ -51,7 +53,7 @@ export function PaidTimePicker({
       <ChipGroup
         label="Time you paid for"
         onSelect={selectTimestamp}
-        options={[...options, { value: postedDeadline.timestamp, label: 'Max' }]}
+        options={hasMaximum ? [...options, maximumOption] : options}
         selectedValue={paidDeadline.timestamp}
       />
       <Card style={styles.stepper}>
@@ -70,7 +72,7 @@ export function PaidTimePicker({
           icon="add"
           isDisabled={paidDeadline.timestamp === postedDeadline.timestamp}
           label={`${STEP_MINUTES} minutes more`}
-          onPress={() => selectTimestamp(addMinutes(paidDeadline.timestamp, STEP_MINUTES))}
+          onPress={() => selectTimestamp(laterTimestamp)}
         />
       </Card>
     </Section>

@@ -21,9 +21,10 @@ import {
   listLeadTimes,
   selectLeadTime,
 } from '@/features/reminder/lib/lead-times';
+import { createPaidDeadline, PAID_TIME_PRESETS } from '@/features/reminder/lib/paid-time';
 import { useInitialReminder } from '@/features/reminder/reminder-store';
-import type { Deadline } from '@/lib/deadlines';
-import { formatTimeAndDay } from '@/lib/time';
+import { type Deadline, isUnlimitedMeter } from '@/lib/deadlines';
+import { addMinutes, formatTimeAndDay } from '@/lib/time';
 import { useServices } from '@/services';
 
 interface ReminderFormProps {
@@ -46,15 +47,18 @@ export function ReminderForm({
   const allowExactAlarms = useAllowExactAlarms();
   const saveMutation = useSaveReminder(scan, onSaved);
   const reminder = useInitialReminder(scan.id);
-  const { side, parkUntil, schedule } = sideVerdict;
+  const { side, extendedParkUntil, schedule } = sideVerdict;
+  const defaultDeadline = isUnlimitedMeter(sideVerdict)
+    ? createPaidDeadline(addMinutes(scan.takenAt, PAID_TIME_PRESETS[0].minutes), nextDeadline)
+    : nextDeadline;
   const [chosenDeadline, setChosenDeadline] = useState(
-    reminder?.side === side ? reminder.deadline : nextDeadline,
+    reminder?.side === side ? reminder.deadline : defaultDeadline,
   );
   const [leadTimeId, setLeadTimeId] = useState<LeadTimeId>(
     reminder?.leadTime.id ?? DEFAULT_LEAD_TIME_ID,
   );
   // After `parkUntil`, only the extended deadline remains.
-  const canChooseDeadline = nextDeadline.timestamp === parkUntil;
+  const canChooseDeadline = nextDeadline.timestamp !== extendedParkUntil;
   const deadline = canChooseDeadline ? chosenDeadline : nextDeadline;
   const leadTimes = listLeadTimes(deadline.timestamp, schedule);
   const leadTime = selectLeadTime(leadTimes, leadTimeId, now);

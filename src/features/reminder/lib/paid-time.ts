@@ -2,7 +2,13 @@ import moment from 'moment';
 
 import type { ScanDetail } from '@/api/types';
 import type { Reminder } from '@/features/reminder/reminder-store';
-import type { Deadline } from '@/lib/deadlines';
+import { type Deadline, getHorizon } from '@/lib/deadlines';
+
+export const PAID_TIME_PRESETS = [
+  { minutes: 30, label: '30 min' },
+  { minutes: 60, label: '1 hour' },
+  { minutes: 120, label: '2 hours' },
+] as const;
 
 /** Paying cannot extend a stay, so a `timestamp` from `postedDeadline` on gives that deadline. */
 export function createPaidDeadline(timestamp: string, postedDeadline: Deadline): Deadline {
@@ -15,7 +21,8 @@ export function createPaidDeadline(timestamp: string, postedDeadline: Deadline):
 export function applyPaidTime(scan: ScanDetail, reminder: Reminder): ScanDetail {
   const { timestamp, reason } = reminder.deadline;
   const sides = scan.sides.map((sideVerdict) =>
-    sideVerdict.side === reminder.side && moment(timestamp).isBefore(sideVerdict.parkUntil)
+    sideVerdict.side === reminder.side &&
+    moment(timestamp).isBefore(sideVerdict.parkUntil ?? getHorizon(scan))
       ? {
           ...sideVerdict,
           parkUntil: timestamp,

@@ -5,7 +5,7 @@ import type { ScanDetail } from '@/api/types';
 import type { ShowToast, Toast } from '@/components/toast';
 import { LOW_CONFIDENCE_WARNING, VERDICT_BADGES } from '@/constants/verdicts';
 import { UPLOAD_FAILURES, type UploadFailure } from '@/features/scan/lib/upload-failure';
-import { hasStayExpired } from '@/features/verdict/lib/scan-age';
+import { hasStayExpired } from '@/lib/deadlines';
 import { describeSide, findSideVerdict } from '@/lib/sides';
 import { navigationRef } from '@/navigation/navigation-ref';
 import type { RootStackParamList } from '@/navigation/routes';

@@ -2,11 +2,13 @@ import type { ScanDetail, ScanSide, Side, Verdict } from '@/api/types';
 import type { BadgeProps } from '@/components/badge';
 import type { Tone } from '@/constants/design';
 import { VERDICT_BADGES } from '@/constants/verdicts';
-import { getHorizon, hasStayExpired, isRecentScan } from '@/features/verdict/lib/scan-age';
+import { isRecentScan } from '@/features/verdict/lib/scan-age';
 import {
   type Deadline,
   findCurrentDeadline,
   getDeadlineLabel,
+  getHorizon,
+  hasStayExpired,
   listDeadlines,
 } from '@/lib/deadlines';
 import { MOVE_REASON_TEXT } from '@/lib/move-reasons';
