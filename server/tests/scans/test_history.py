@@ -16,6 +16,12 @@ def test_new_account_has_an_empty_history(account):
     assert account.get("/scans").json() == {"items": [], "nextCursor": None}
 
 
+def test_entry_names_the_side_of_its_verdict(account):
+    account.create_scan()
+
+    assert account.get("/scans").json()["items"][0]["headlineSide"] == "both"
+
+
 def test_history_is_ordered_by_the_time_taken(account, clock):
     newer_scan = account.create_scan()
     older_scan = account.create_scan(taken_at=clock.now - timedelta(hours=1))
