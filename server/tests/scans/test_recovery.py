@@ -98,3 +98,22 @@ def test_api_process_fails_an_overdue_scan_without_a_worker(account, services, s
         wait_until(lambda: account.get_scan(scan["id"])["status"] != "analyzing")
 
     assert account.get_scan(scan["id"])["failureReason"] == "server_error"
+
+
+@pytest.mark.parametrize("error_class", [OperationalError, RuntimeError])
+def test_recovery_loop_continues_after_an_error(
+    account, services, settings, clock, paused_queue, error_class
+):
+    account.create_scan()
+    clock.now += STALL_TIMEOUT
+    settings.recovery_interval_seconds = POLL_INTERVAL_SECONDS
+
+    with (
+        patch.object(paused_queue, "enqueue_scan", side_effect=error_class) as enqueue_scan,
+        TestClient(create_app(services)),
+    ):
+        wait_until(lambda: enqueue_scan.called)
+        clock.now += MAX_ANALYSIS_DURATION
+        wait_until(lambda: account.list_scans()[0]["status"] != "analyzing")
+
+    assert account.get_usage()["remaining"] == 3

@@ -7,6 +7,7 @@ import anyio
 from anyio import to_thread
 from sqlalchemy import select
 
+from curbsight.errors import OUTAGE_ERRORS
 from curbsight.scans.models import Scan
 from curbsight.scans.schemas import FailureReason, ScanStage, ScanStatus
 from curbsight.services import Services
@@ -28,6 +29,8 @@ async def run_recovery_loop(services: Services) -> None:
         await anyio.sleep(services.settings.recovery_interval_seconds)
         try:
             await to_thread.run_sync(recover_stalled_scans, services)
+        except OUTAGE_ERRORS as error:
+            logger.error("The recovery of stalled scans is postponed: %r", error)
         except Exception:
             logger.exception("The recovery of stalled scans failed")
 
