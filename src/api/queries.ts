@@ -20,7 +20,12 @@ export function useUsage(): UseQueryResult<Usage> {
   });
 }
 
-export function useScan(scanId: string): UseQueryResult<ScanDetail> {
+/** With `isCacheOnly`, it sends no request and has data only for a scan that the phone has loaded. */
+export function useScan(scanId: string, { isCacheOnly = false } = {}): UseQueryResult<ScanDetail> {
   const api = useApi();
-  return useQuery({ queryKey: queryKeys.scan(scanId), queryFn: () => getScan(api, scanId) });
+  return useQuery({
+    queryKey: queryKeys.scan(scanId),
+    queryFn: () => getScan(api, scanId),
+    enabled: !isCacheOnly,
+  });
 }

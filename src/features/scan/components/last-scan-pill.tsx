@@ -19,7 +19,7 @@ export function LastScanPill(): ReactElement | null {
 function MissingReminderPill({ summary }: { summary: ScanSummary }): ReactElement | null {
   const navigation = useRootNavigation();
   const now = useNow();
-  const scan = useScan(summary.id).data;
+  const scan = useScan(summary.id, { isCacheOnly: true }).data;
   const side = useChosenSide(summary);
   const reminder = useReminder(summary.id);
   if (!scan || reminder?.side === side || findNextDeadline(scan, side, now) === null) {
