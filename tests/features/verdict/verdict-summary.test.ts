@@ -76,6 +76,12 @@ describe('a limited stay', () => {
     expect(summarizeSide(RUNNING_METER).details).toContain('Payment required');
   });
 
+  it('has payment as the headline at a meter without an end', () => {
+    const side = { verdict: 'yes_limited', isPaymentRequired: true };
+
+    expect(summarizeSide(side).headline).toBe('Paid at all hours');
+  });
+
   it('stops asking for payment after the meter ends', () => {
     expect(summarizeSide(RUNNING_METER, getCannedTime(19)).details).not.toContain(
       'Payment required',

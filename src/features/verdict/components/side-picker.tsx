@@ -7,7 +7,11 @@ import { Badge } from '@/components/badge';
 import { Icon } from '@/components/icon';
 import { OptionCard } from '@/components/option-card';
 import { Spacing } from '@/constants/design';
-import { STATUS_BADGES, type VerdictSummary } from '@/features/verdict/lib/verdict-summary';
+import {
+  getUncertainTone,
+  STATUS_BADGES,
+  type VerdictSummary,
+} from '@/features/verdict/lib/verdict-summary';
 import { SIDE_LABELS } from '@/lib/sides';
 
 /** Multiplied by the font scale, so that the two cards stack at large text sizes. */
@@ -15,17 +19,24 @@ const MIN_OPTION_WIDTH = 130;
 
 interface SidePickerProps {
   selectedSide: Side;
+  isLowConfidence: boolean;
   getSummary: (side: Side) => VerdictSummary;
   onSelect: (side: Side) => void;
 }
 
-export function SidePicker({ selectedSide, getSummary, onSelect }: SidePickerProps): ReactElement {
+export function SidePicker({
+  selectedSide,
+  isLowConfidence,
+  getSummary,
+  onSelect,
+}: SidePickerProps): ReactElement {
   const { fontScale } = useWindowDimensions();
 
   return (
     <View aria-label="Side of the pole" role="radiogroup" style={styles.options}>
       {(['left', 'right'] as const).map((side) => {
         const { status, headline } = getSummary(side);
+        const { label, tone } = STATUS_BADGES[status];
         return (
           <OptionCard
             isSelected={side === selectedSide}
@@ -38,7 +49,7 @@ export function SidePicker({ selectedSide, getSummary, onSelect }: SidePickerPro
               <AppText variant="button">{SIDE_LABELS[side]}</AppText>
               {side === 'right' && <Icon name="arrow-forward" size={18} />}
             </View>
-            <Badge {...STATUS_BADGES[status]} />
+            <Badge label={label} tone={isLowConfidence ? getUncertainTone(tone) : tone} />
             <AppText color="neutral" variant="caption">
               {headline}
             </AppText>

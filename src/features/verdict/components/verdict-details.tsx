@@ -64,7 +64,12 @@ export function VerdictDetails({
       {side !== 'both' && (
         <FadeInView>
           <Section title={isReadOnly ? 'Sides of the pole' : 'Which side is your car on?'}>
-            <SidePicker getSummary={getSummary} onSelect={onSelectSide} selectedSide={side} />
+            <SidePicker
+              getSummary={getSummary}
+              isLowConfidence={scan.isLowConfidence}
+              onSelect={onSelectSide}
+              selectedSide={side}
+            />
           </Section>
         </FadeInView>
       )}

@@ -79,12 +79,16 @@ export function summarizeVerdict(
     const period = isRecentScan(scan, now)
       ? 'for the next 7 days'
       : `up to ${formatTime(getHorizon(scan))}`;
-    return {
-      status: verdict,
-      headline: 'No limit posted',
-      suffix: `${period}. City rules may still apply.`,
-      details: restrictions,
-    };
+    const headline = 'No limit posted';
+    const suffix = `${period}. City rules may still apply.`;
+    // As a headline at a meter, this sentence would read as free parking.
+    return sideVerdict.isPaymentRequired
+      ? {
+          status: verdict,
+          headline: 'Paid at all hours',
+          details: [...restrictions, `${headline} ${suffix}`],
+        }
+      : { status: verdict, headline, suffix, details: restrictions };
   }
   const wording = describeDeadline(sideVerdict, deadline, now, formatTime);
   return { status: verdict, ...wording, details: [...restrictions, ...wording.details] };
