@@ -20,10 +20,13 @@ export function Badge({ label, tone }: BadgeProps): ReactElement {
   return (
     // The row keeps the pill at its label's width inside a column.
     <View style={styles.row}>
-      <View style={[styles.pill, toneStyle]}>
-        <AppText color={tone} style={styles.label} variant="eyebrow">
-          {label}
-        </AppText>
+      {/* An opaque base keeps the text's contrast on a selected card. */}
+      <View style={[styles.base, { backgroundColor: colors.card }]}>
+        <View style={[styles.pill, toneStyle]}>
+          <AppText color={tone} style={styles.label} variant="eyebrow">
+            {label}
+          </AppText>
+        </View>
       </View>
     </View>
   );
@@ -31,8 +34,8 @@ export function Badge({ label, tone }: BadgeProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  base: { flexShrink: 1, borderRadius: Radius.card },
   pill: {
-    flexShrink: 1,
     paddingHorizontal: Spacing.xs,
     paddingVertical: 2,
     borderRadius: Radius.card,
