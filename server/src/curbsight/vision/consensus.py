@@ -8,14 +8,12 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
-from curbsight.vision.content import Phrase
+from curbsight.vision.content import DOUBTFUL_SCORE, Phrase
 
 # A first reading below this score is texture or a bolt, and is not repeated.
 MIN_RETRY_SCORE = 0.4
 MIN_SINGLE_READING_SCORE = 0.97
 MIN_CONFIRMED_READING_SCORE = 0.9
-# Below the warning threshold.
-DISPUTED_SCORE = 0.5
 # A dissenting reading that scores this much lower than the chosen one is disregarded.
 MAX_DISSENT_SCORE_GAP = 0.08
 
@@ -40,7 +38,7 @@ def choose_reading(readings: Sequence[Phrase]) -> Phrase:
         ),
     )
     if any(_disputes_digits(reading, best) for reading in readings):
-        return replace(best, score=min(best.score, DISPUTED_SCORE))
+        return replace(best, score=min(best.score, DOUBTFUL_SCORE))
     return best
 
 

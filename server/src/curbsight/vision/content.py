@@ -6,6 +6,9 @@ from dataclasses import dataclass
 from curbsight.vision.geometry import Rectangle, TextBox
 from curbsight.vision.symbols.detector import DetectedSymbol
 
+# An element with this score takes the pole's confidence below the warning threshold.
+DOUBTFUL_SCORE = 0.5
+
 
 @dataclass(frozen=True)
 class Phrase:

@@ -9,10 +9,11 @@ from curbsight.signs.panel import Panel, Symbol, TextLine
 from curbsight.vision.content import PanelContent, Phrase
 from curbsight.vision.geometry import Points, fit_text_box
 from curbsight.vision.ocr import OcrEngine, ParkingWordCounter
+from curbsight.vision.omissions import find_lost_text, is_illegible
 from curbsight.vision.panel_assignment import assign_to_panels
 from curbsight.vision.panel_reading import read_panel
 from curbsight.vision.pole_selection import (
-    are_on_same_pole,
+    select_candidate_panels,
     select_pole_panels,
     select_pole_phrases,
 )
@@ -49,37 +50,31 @@ class PanelExtractor:
                 return
             view = rectify_pole(photo, pole_phrases, line_width)
             panels = self._read_view(view, phrases)
-            yield [_build_panel(panel, panels, view) for panel in order_elements(panels)]
-            phrases = [
-                _map_phrase(phrase, view.map_to_photo)
-                for panel in panels
-                for phrase in panel.phrases
-            ]
+            yield _build_panels(view, panels, _map_phrases(pole_phrases, view.map_from_photo))
+            view_phrases = [phrase for panel in panels for phrase in panel.phrases]
+            phrases = _map_phrases(view_phrases, view.map_to_photo)
 
     def _read_view(self, view: PoleView, photo_phrases: Sequence[Phrase]) -> list[PanelContent]:
-        view_phrases = [_map_phrase(phrase, view.map_from_photo) for phrase in photo_phrases]
         useful_phrases = [
             phrase
-            for phrase in view_phrases
+            for phrase in _map_phrases(photo_phrases, view.map_from_photo)
             if (phrase.parking_word_count or phrase.score > MIN_SCANNED_SCORE)
             and get_image_bounds(view.image).measure_coverage(phrase.rectangle) > MIN_VIEW_COVERAGE
         ]
         detection = self._symbol_detector.detect_symbols(view.image)
         candidates = assign_to_panels(detection, useful_phrases, view.line_width)
         rectangles = [candidate.rectangle for candidate in candidates]
-        known_signs = [candidate for candidate in candidates if candidate.parking_word_count]
         panels = [
             read_panel(self._engine, view, candidate, rectangles)
-            for candidate in candidates
-            if any(are_on_same_pole(candidate, sign) for sign in known_signs)
+            for candidate in select_candidate_panels(candidates)
         ]
         return select_pole_panels(
             panel for panel in panels if _has_content(panel) or is_cut_off(panel, panels, view)
         )
 
 
-def _map_phrase(phrase: Phrase, map_points: Callable[[Points], Points]) -> Phrase:
-    return replace(phrase, box=fit_text_box(map_points(phrase.box.corners)))
+def _map_phrases(phrases: Sequence[Phrase], map_points: Callable[[Points], Points]) -> list[Phrase]:
+    return [replace(phrase, box=fit_text_box(map_points(phrase.box.corners))) for phrase in phrases]
 
 
 def _has_content(panel: PanelContent) -> bool:
@@ -87,12 +82,27 @@ def _has_content(panel: PanelContent) -> bool:
     return has_word or any(symbol.score > MIN_LONE_SYMBOL_SCORE for symbol in panel.symbols)
 
 
-def _build_panel(panel: PanelContent, panels: Sequence[PanelContent], view: PoleView) -> Panel:
-    contents: list[Phrase | DetectedSymbol] = [*panel.phrases, *panel.symbols]
-    elements = tuple(
+def _build_panels(
+    view: PoleView, contents: Sequence[PanelContent], pole_phrases: Sequence[Phrase]
+) -> list[Panel]:
+    panels = [
+        Panel(
+            elements=() if is_illegible(content) else _build_elements(content),
+            box=view.map_to_box(content.rectangle),
+            is_cut_off=is_cut_off(content, contents, view),
+        )
+        for content in order_elements(contents)
+    ]
+    if lost_text := find_lost_text(pole_phrases, contents):
+        panels.append(Panel(elements=(), box=view.map_to_box(lost_text)))
+    return panels
+
+
+def _build_elements(content: PanelContent) -> tuple[TextLine | Symbol, ...]:
+    items: list[Phrase | DetectedSymbol] = [*content.phrases, *content.symbols]
+    return tuple(
         TextLine(item.text, item.score)
         if isinstance(item, Phrase)
         else Symbol(item.kind, item.score)
-        for item in order_elements(contents)
+        for item in order_elements(items)
     )
-    return Panel(elements, view.map_to_box(panel.rectangle), is_cut_off(panel, panels, view))

@@ -11,15 +11,17 @@ from curbsight.vision.clustering import cluster_items
 from curbsight.vision.geometry import Rectangle, TextBox, enclose_rectangles
 
 # In heights of the taller box. The detector skips a dash, which leaves a gap this wide.
-MAX_GAP = 1.5
+MAX_GAP = 2.5
+MAX_AFFIX_GAP = 0.6
 # In heights of the shorter box.
-MIN_OVERLAP_Y = 0.8
+MIN_OVERLAP_Y = 0.75
+MIN_AFFIX_OVERLAP_Y = 0.6
 MIN_SAME_FONT_HEIGHT_RATIO = 0.7
 # A smaller font belongs to the line only if it is about two characters: AM, PM, TO or minutes.
 MAX_AFFIX_ASPECT_RATIO = 2.2
 MIN_AFFIX_HEIGHT_RATIO = 0.3
 # A box of at least this shape is a word, and a line's crop shows it if it covers this much of it.
-MIN_WORD_ASPECT_RATIO = 1.6
+MIN_WORD_ASPECT_RATIO = 1.8
 MIN_WORD_COVERAGE = 0.6
 # The color difference, of 255, along a ruled line or the edge of a colored field.
 MIN_DIVIDER_CONTRAST = 15
@@ -50,15 +52,17 @@ def _has_stacked_words(bounds: Rectangle, boxes: Sequence[TextBox]) -> bool:
 
 def _is_same_line(first: TextBox, second: TextBox, image: MatLike) -> bool:
     short, tall = sorted((first.rectangle, second.rectangle), key=lambda item: item.height)
-    is_aligned = short.measure_overlap_y(tall) > MIN_OVERLAP_Y * short.height
-    if not is_aligned or -short.measure_overlap_x(tall) > MAX_GAP * tall.height:
+    if -short.measure_overlap_x(tall) > MAX_GAP * tall.height:
         return False
+    overlap_y = short.measure_overlap_y(tall) / short.height
     if short.height > MIN_SAME_FONT_HEIGHT_RATIO * tall.height:
-        return not _has_divider(short, tall, image)
+        return overlap_y > MIN_OVERLAP_Y and not _has_divider(short, tall, image)
     # A short word beside a lone numeral is its unit, which the recognizer would skip.
     is_unit = tall.aspect_ratio < MIN_WORD_ASPECT_RATIO < short.aspect_ratio
     return (
         not is_unit
+        and overlap_y > MIN_AFFIX_OVERLAP_Y
+        and -short.measure_overlap_x(tall) < MAX_AFFIX_GAP * tall.height
         and short.aspect_ratio < MAX_AFFIX_ASPECT_RATIO
         and short.height > MIN_AFFIX_HEIGHT_RATIO * tall.height
     )

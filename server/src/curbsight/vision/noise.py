@@ -2,17 +2,11 @@
 
 from collections.abc import Sequence
 
-from curbsight.signs.panel import SymbolKind
+from curbsight.vision.arrows import ARROW_KINDS
 from curbsight.vision.content import Phrase
 from curbsight.vision.geometry import Rectangle
 from curbsight.vision.symbols.detector import DetectedSymbol
 
-ARROW_KINDS = {
-    SymbolKind.LEFT_ARROW,
-    SymbolKind.RIGHT_ARROW,
-    SymbolKind.DOUBLE_ARROW,
-    SymbolKind.VERTICAL_ARROW,
-}
 # In sign widths. No rule is printed smaller than the first; makers' marks reach the second.
 MIN_RULE_TEXT_HEIGHT = 0.035
 MAX_SMALL_PRINT_HEIGHT = 0.06

@@ -82,15 +82,12 @@ class OcrEngine:
         return [choose_reading(readings[box]) for box in boxes]
 
     def _read_crops(self, crops: Sequence[MatLike], boxes: Sequence[TextBox]) -> list[Phrase]:
-        return [
-            Phrase(
-                line.text,
-                line.score,
-                box,
-                self._count_parking_words(line.text) if len(line.text) > 1 else 0,
-            )
-            for line, box in zip(self._recognizer.read_lines(crops), boxes, strict=True)
-        ]
+        phrases = []
+        for line, box in zip(self._recognizer.read_lines(crops), boxes, strict=True):
+            # Any stain may read as one letter, and the letter P is a parking word.
+            word_count = self._count_parking_words(line.text) if len(line.text) > 1 else 0
+            phrases.append(Phrase(line.text, line.score, box, word_count))
+        return phrases
 
 
 def _enhance_contrast(image: MatLike) -> MatLike:

@@ -2,15 +2,17 @@
 
 from collections.abc import Sequence
 
+from curbsight.vision.arrows import ARROW_KINDS
 from curbsight.vision.clustering import cluster_items
 from curbsight.vision.content import PanelContent, Phrase
 from curbsight.vision.geometry import Element, Rectangle, enclose_rectangles
-from curbsight.vision.noise import ARROW_KINDS
 from curbsight.vision.panel_detection import find_panel_rectangles
 from curbsight.vision.symbols.detector import SymbolDetection
 
-# In line widths. A narrower region is a post or a bracket.
+# In line widths. A narrower region is a post or a bracket; a wider one includes background.
 MIN_PANEL_WIDTH = 0.4
+MAX_PANEL_WIDTH = 2.5
+MIN_INSET_COVERAGE = 0.85
 # The columns of one panel are this many line widths apart, and share this much of their height.
 MAX_COLUMN_GAP = 0.1
 MIN_COLUMN_ALIGNMENT = 0.7
@@ -27,7 +29,10 @@ def assign_to_panels(
     arrows = [symbol.rectangle for symbol in detection.symbols if symbol.kind in ARROW_KINDS]
     groups = cluster_items(
         find_panel_rectangles(detection.panel_map),
-        lambda first, second: _are_columns_of_one_panel(first, second, arrows, line_width),
+        lambda first, second: (
+            _is_inset(first, second, line_width)
+            or _are_columns_of_one_panel(first, second, arrows, line_width)
+        ),
     )
     rectangles = [
         rectangle
@@ -65,6 +70,13 @@ def _find_owner(element: Rectangle, panels: Sequence[Rectangle]) -> Rectangle | 
         key=lambda panel: (round(panel.measure_coverage(element), 1), -panel.area),
         default=None,
     )
+
+
+def _is_inset(first: Rectangle, second: Rectangle, line_width: float) -> bool:
+    """Detect a ruled cell within a sign, as opposed to a sign within a region of background."""
+    inner, outer = sorted((first, second), key=lambda rectangle: rectangle.area)
+    is_nested = outer.measure_coverage(inner) > MIN_INSET_COVERAGE
+    return is_nested and outer.width < MAX_PANEL_WIDTH * line_width
 
 
 def _are_columns_of_one_panel(

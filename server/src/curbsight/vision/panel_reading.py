@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from curbsight.vision.arrows import flag_doubtful_arrows
 from curbsight.vision.content import PanelContent, Phrase
 from curbsight.vision.gaps import find_printed_gaps
 from curbsight.vision.geometry import Rectangle, TextBox
@@ -42,7 +43,7 @@ def read_panel(
     return PanelContent(
         panel.rectangle,
         attach_numerals(engine, view, panel.rectangle, phrases),
-        remove_noise_symbols(panel.symbols, phrases),
+        flag_doubtful_arrows(remove_noise_symbols(panel.symbols, phrases), phrases),
     )
 
 

@@ -17,8 +17,9 @@ EDGE_SEARCH_MARGIN_Y = 1.5
 EDGE_SEARCH_LINE_WIDTH = 110
 # In line widths. The direction of a shorter edge is mostly noise.
 MIN_EDGE_LENGTH = 0.07
-# Up to 48 degrees from level.
-CANDIDATE_SLOPES = np.linspace(-1.1, 1.1, 111)
+# Up to 48 degrees from level and 35 from upright, so that the two axes cannot coincide.
+BASELINE_SLOPES = np.linspace(-1.1, 1.1, 111)
+UPRIGHT_SLOPES = np.linspace(-0.7, 0.7, 71)
 # The change of slope across the photo's longer side, up to what a phone's wide lens produces.
 CANDIDATE_CONVERGENCES = np.linspace(-1.8, 1.8, 37)
 MAX_SEGMENT_SLOPE = 1.3
@@ -41,8 +42,10 @@ def estimate_homography(photo: MatLike, boxes: Sequence[TextBox], line_width: fl
     has_slope = [box.slope != 0 for box in boxes]
     baselines = (corners[has_slope].reshape(-1, 2, 2) - center) / photo_length
 
-    slope_x, convergence_x = _fit_vanishing_point(np.concatenate([edges, baselines]))
-    slope_y, convergence_y = _fit_vanishing_point(edges[..., ::-1])
+    slope_x, convergence_x = _fit_vanishing_point(
+        np.concatenate([edges, baselines]), BASELINE_SLOPES
+    )
+    slope_y, convergence_y = _fit_vanishing_point(edges[..., ::-1], UPRIGHT_SLOPES)
     # The first two columns are the vanishing points of the plane's x and y axes.
     projection = np.array(
         [
@@ -70,7 +73,9 @@ def _detect_edges(photo: MatLike, text_bounds: Rectangle, line_width: float) -> 
     return segments[np.flatnonzero(lengths >= MIN_EDGE_LENGTH * line_width)]
 
 
-def _fit_vanishing_point(segments: Segments) -> tuple[float, float]:
+def _fit_vanishing_point(
+    segments: Segments, candidate_slopes: NDArray[np.float64]
+) -> tuple[float, float]:
     """Return the (slope, convergence) that explains the greatest length of level `segments`.
 
     A line that crosses x = 0 at y = intercept has dy/dx = slope + convergence * intercept.
@@ -79,11 +84,11 @@ def _fit_vanishing_point(segments: Segments) -> tuple[float, float]:
     is_level = np.abs(extent_y) < MAX_SEGMENT_SLOPE * np.abs(extent_x)
     slopes = extent_y[is_level] / extent_x[is_level]
     intercepts = segments[is_level, 0, 1] - slopes * segments[is_level, 0, 0]
-    expected_slopes = CANDIDATE_SLOPES[:, None, None] + np.outer(CANDIDATE_CONVERGENCES, intercepts)
+    expected_slopes = candidate_slopes[:, None, None] + np.outer(CANDIDATE_CONVERGENCES, intercepts)
     agreement = np.maximum(0, 1 - ((slopes - expected_slopes) / SLOPE_TOLERANCE) ** 2)
     votes = agreement @ np.abs(extent_x[is_level])
     if not votes.any():
         return 0, 0
     votes *= 1 - CONVERGENCE_PENALTY * np.abs(CANDIDATE_CONVERGENCES)
     slope_index, convergence_index = np.unravel_index(votes.argmax(), votes.shape)
-    return CANDIDATE_SLOPES[slope_index], CANDIDATE_CONVERGENCES[convergence_index]
+    return candidate_slopes[slope_index], CANDIDATE_CONVERGENCES[convergence_index]

@@ -1,7 +1,9 @@
 """Chooses the subject pole among everything that has text in a photo."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from heapq import nlargest
 
+from curbsight.signs.panel import SymbolKind
 from curbsight.vision.clustering import cluster_items
 from curbsight.vision.content import PanelContent, Phrase
 
@@ -13,6 +15,8 @@ MAX_PANEL_WIDTH_RATIO = 2.6
 # In widths of the narrower panel.
 MIN_STACKED_OVERLAP = 0.3
 MAX_SIDE_BY_SIDE_GAP = 0.25
+# Bounds the time spent on a wall of signs. The busiest real pole has about 10 panels.
+MAX_CANDIDATE_COUNT = 20
 
 
 def select_pole_phrases(phrases: Iterable[Phrase]) -> list[Phrase]:
@@ -27,16 +31,31 @@ def select_pole_phrases(phrases: Iterable[Phrase]) -> list[Phrase]:
     )
 
 
+def select_candidate_panels(panels: Sequence[PanelContent]) -> list[PanelContent]:
+    """Return the `panels` that are worth reading: known parking signs and their neighbors."""
+    signs = [panel for panel in panels if _is_parking_sign(panel)]
+    candidates = [
+        panel for panel in panels if any(_are_on_same_pole(panel, sign) for sign in signs)
+    ]
+    return nlargest(MAX_CANDIDATE_COUNT, candidates, key=_is_parking_sign)
+
+
 def select_pole_panels(panels: Iterable[PanelContent]) -> list[PanelContent]:
     """Return the cluster of `panels` with the most parking text."""
     return max(
-        cluster_items(panels, are_on_same_pole),
+        cluster_items(panels, _are_on_same_pole),
         key=lambda cluster: sum(panel.parking_word_count for panel in cluster),
         default=[],
     )
 
 
-def are_on_same_pole(first: PanelContent, second: PanelContent) -> bool:
+def _is_parking_sign(panel: PanelContent) -> bool:
+    return panel.parking_word_count > 0 or any(
+        symbol.kind is SymbolKind.NO_PARKING for symbol in panel.symbols
+    )
+
+
+def _are_on_same_pole(first: PanelContent, second: PanelContent) -> bool:
     narrow, wide = sorted((first.rectangle, second.rectangle), key=lambda item: item.width)
     overlap = narrow.measure_overlap_x(wide) / narrow.width
     is_stacked = overlap > MIN_STACKED_OVERLAP

@@ -1,5 +1,6 @@
 """Builds a front view of the pole, at a scale that does not depend on the camera's distance."""
 
+import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from statistics import median
@@ -26,6 +27,8 @@ MIN_LINE_ASPECT_RATIO = 3.5
 # In line widths: room for a plate without text beside the text, and for plates far along the pole.
 VIEW_MARGIN_X = 1.7
 VIEW_MARGIN_Y = 9
+# Bounds the memory for tiny text that is spread over the photo.
+MAX_VIEW_PIXEL_COUNT = 3_500_000
 # The view ends where the photo is compressed by this factor on the way to a vanishing point.
 MAX_FORESHORTENING = 2.5
 
@@ -70,7 +73,8 @@ def rectify_pole(photo: MatLike, phrases: Sequence[Phrase], view_line_width: flo
         .add_margin(VIEW_MARGIN_X * line_width, VIEW_MARGIN_Y * line_width)
         .clip_to_bounds(_project_photo_bounds(photo, photo_to_plane))
     )
-    step_x = line_width / view_line_width
+    # The size of one pixel of the view on the plane.
+    step_x = max(line_width / view_line_width, math.sqrt(region.area / MAX_VIEW_PIXEL_COUNT))
     step_y = step_x * stretch
     image = warp_quadrilateral(
         photo,
@@ -79,7 +83,7 @@ def rectify_pole(photo: MatLike, phrases: Sequence[Phrase], view_line_width: flo
         region.height / step_y,
     )
     image_to_plane = np.array([[step_x, 0, region.left], [0, step_y, region.top], [0, 0, 1]])
-    return PoleView(photo, image, plane_to_photo @ image_to_plane, view_line_width)
+    return PoleView(photo, image, plane_to_photo @ image_to_plane, line_width / step_x)
 
 
 def _project_photo_bounds(photo: MatLike, photo_to_plane: Homography) -> Rectangle:
