@@ -1,6 +1,6 @@
 """Joins the text boxes that are fragments of one printed line."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from itertools import combinations
 
 import cv2
@@ -12,14 +12,14 @@ from curbsight.vision.geometry import Rectangle, TextBox, enclose_rectangles
 
 # In heights of the taller box. The detector skips a dash, which leaves a gap this wide.
 MAX_GAP = 2.5
-MAX_AFFIX_GAP = 0.6
 # In heights of the shorter box.
-MIN_OVERLAP_Y = 0.75
-MIN_AFFIX_OVERLAP_Y = 0.6
+MIN_OVERLAP_Y = 0.7
 MIN_SAME_FONT_HEIGHT_RATIO = 0.7
 # A smaller font belongs to the line only if it is about two characters: AM, PM, TO or minutes.
-MAX_AFFIX_ASPECT_RATIO = 2.2
-MIN_AFFIX_HEIGHT_RATIO = 0.3
+MAX_SUFFIX_ASPECT_RATIO = 2.2
+MIN_SUFFIX_HEIGHT_RATIO = 0.3
+# In heights of the digits that the suffix follows.
+MAX_SUFFIX_GAP = 0.6
 # A box of at least this shape is a word, and a line's crop shows it if it covers this much of it.
 MIN_WORD_ASPECT_RATIO = 1.8
 MIN_WORD_COVERAGE = 0.6
@@ -28,11 +28,44 @@ MIN_DIVIDER_CONTRAST = 15
 
 
 def join_fragments(boxes: Sequence[TextBox], image: MatLike) -> list[TextBox]:
+    lines = _join_boxes(boxes, lambda short, tall: _are_words_of_one_line(short, tall, image))
+    return _join_boxes(lines, _is_suffix)
+
+
+def _join_boxes(
+    boxes: Sequence[TextBox], is_pair: Callable[[Rectangle, Rectangle], bool]
+) -> list[TextBox]:
+    """Join the boxes for which `is_pair(shorter, taller)` holds."""
+
+    def is_linked(first: TextBox, second: TextBox) -> bool:
+        return is_pair(*sorted((first.rectangle, second.rectangle), key=lambda item: item.height))
+
     joined = []
-    for line in cluster_items(boxes, lambda first, second: _is_same_line(first, second, image)):
+    for line in cluster_items(boxes, is_linked):
         bounds = enclose_rectangles(box.rectangle for box in line)
         joined += line if len(line) == 1 or _has_stacked_words(bounds, boxes) else [TextBox(bounds)]
     return joined
+
+
+def _are_words_of_one_line(short: Rectangle, tall: Rectangle, image: MatLike) -> bool:
+    return (
+        short.height > MIN_SAME_FONT_HEIGHT_RATIO * tall.height
+        and short.measure_overlap_y(tall) > MIN_OVERLAP_Y * short.height
+        and -short.measure_overlap_x(tall) < MAX_GAP * tall.height
+        and not _has_divider(short, tall, image)
+    )
+
+
+def _is_suffix(short: Rectangle, tall: Rectangle) -> bool:
+    # A word beside a lone numeral is its unit, which the recognizer would skip.
+    is_unit = tall.aspect_ratio < MIN_WORD_ASPECT_RATIO < short.aspect_ratio
+    return (
+        not is_unit
+        and short.aspect_ratio < MAX_SUFFIX_ASPECT_RATIO
+        and MIN_SUFFIX_HEIGHT_RATIO < short.height / tall.height <= MIN_SAME_FONT_HEIGHT_RATIO
+        and short.measure_overlap_y(tall) > MIN_OVERLAP_Y * short.height
+        and tall.left < short.left < tall.right + MAX_SUFFIX_GAP * tall.height
+    )
 
 
 def _has_stacked_words(bounds: Rectangle, boxes: Sequence[TextBox]) -> bool:
@@ -47,24 +80,6 @@ def _has_stacked_words(bounds: Rectangle, boxes: Sequence[TextBox]) -> bool:
         first.measure_overlap_x(second) > 0
         and first.measure_overlap_y(second) < MIN_OVERLAP_Y * min(first.height, second.height)
         for first, second in combinations(words, 2)
-    )
-
-
-def _is_same_line(first: TextBox, second: TextBox, image: MatLike) -> bool:
-    short, tall = sorted((first.rectangle, second.rectangle), key=lambda item: item.height)
-    if -short.measure_overlap_x(tall) > MAX_GAP * tall.height:
-        return False
-    overlap_y = short.measure_overlap_y(tall) / short.height
-    if short.height > MIN_SAME_FONT_HEIGHT_RATIO * tall.height:
-        return overlap_y > MIN_OVERLAP_Y and not _has_divider(short, tall, image)
-    # A short word beside a lone numeral is its unit, which the recognizer would skip.
-    is_unit = tall.aspect_ratio < MIN_WORD_ASPECT_RATIO < short.aspect_ratio
-    return (
-        not is_unit
-        and overlap_y > MIN_AFFIX_OVERLAP_Y
-        and -short.measure_overlap_x(tall) < MAX_AFFIX_GAP * tall.height
-        and short.aspect_ratio < MAX_AFFIX_ASPECT_RATIO
-        and short.height > MIN_AFFIX_HEIGHT_RATIO * tall.height
     )
 
 

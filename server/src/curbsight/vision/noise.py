@@ -13,7 +13,7 @@ MAX_SMALL_PRINT_HEIGHT = 0.06
 MIN_PHRASE_SCORE = 0.5
 # Bolts, stains and parts of symbols read as up to two characters.
 MAX_MARK_LENGTH = 2
-MIN_MARK_SCORE = 0.8
+MIN_MARK_SCORE = 0.88
 # A doubtful arrow is kept, so that it lowers the confidence. A false pictogram would add a rule.
 MIN_ARROW_SCORE = 0.4
 MIN_PICTOGRAM_SCORE = 0.5

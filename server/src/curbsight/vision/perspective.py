@@ -84,8 +84,10 @@ def _fit_vanishing_point(
     is_level = np.abs(extent_y) < MAX_SEGMENT_SLOPE * np.abs(extent_x)
     slopes = extent_y[is_level] / extent_x[is_level]
     intercepts = segments[is_level, 0, 1] - slopes * segments[is_level, 0, 0]
-    expected_slopes = candidate_slopes[:, None, None] + np.outer(CANDIDATE_CONVERGENCES, intercepts)
-    agreement = np.maximum(0, 1 - ((slopes - expected_slopes) / SLOPE_TOLERANCE) ** 2)
+    implied_slopes = slopes - np.outer(CANDIDATE_CONVERGENCES, intercepts)
+    # Shape (slope, convergence, segment).
+    errors = np.subtract.outer(candidate_slopes, implied_slopes, dtype=np.float32)
+    agreement = np.maximum(0, SLOPE_TOLERANCE**2 - errors**2)
     votes = agreement @ np.abs(extent_x[is_level])
     if not votes.any():
         return 0, 0
