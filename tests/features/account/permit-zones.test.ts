@@ -4,6 +4,9 @@ it.each([
   [' s ', ['S']],
   ['Zone 143', ['143']],
   ['a, zone b,', ['A', 'B']],
+  ['zones a and b', ['A', 'B']],
+  ['1/2 & 3', ['1', '2', '3']],
+  ['Grand', ['GRAND']],
 ])('reads "%s" as %j', (text, expected) => {
   expect(parseZones(text)).toEqual(expected);
 });

@@ -2,12 +2,12 @@
 const MAX_ZONE_COUNT = 20;
 const MAX_ZONE_LENGTH = 20;
 
-/** Reads "s", "Zone S" or "A, 12" as a list of upper-case zone names. */
+/** Reads "s", "Zone S", "A, 12" or "A and B" as a list of upper-case zone names. */
 export function parseZones(text: string): string[] {
   return text
     .toUpperCase()
-    .split(',')
-    .map((zone) => zone.trim().replace(/^ZONE\s+/, ''))
+    .split(/[,;/&]|\bAND\b/)
+    .map((zone) => zone.trim().replace(/^ZONES?\s+/, ''))
     .filter(Boolean);
 }
 
