@@ -79,7 +79,7 @@ describe('a limited stay', () => {
   it('has payment as the headline at a meter without an end', () => {
     const side = { verdict: 'yes_limited', isPaymentRequired: true };
 
-    expect(summarizeSide(side).headline).toBe('Paid at all hours');
+    expect(summarizeSide(side).headline).toBe('Pay to park');
   });
 
   it('stops asking for payment after the meter ends', () => {

@@ -85,7 +85,7 @@ export function summarizeVerdict(
     return sideVerdict.isPaymentRequired
       ? {
           status: verdict,
-          headline: 'Paid at all hours',
+          headline: 'Pay to park',
           details: [...restrictions, `${headline} ${suffix}`],
         }
       : { status: verdict, headline, suffix, details: restrictions };
