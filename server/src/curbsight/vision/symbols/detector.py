@@ -12,6 +12,7 @@ from curbsight.vision.symbols.locator import SymbolLocator
 
 # Low enough to keep an arrow whose probability is divided among three directions.
 MIN_SYMBOL_SCORE = 0.25
+MIN_CANDIDATE_SCORE = 0.25
 MIN_PLATE_SCORE = 0.4
 
 
@@ -44,9 +45,11 @@ class SymbolDetector:
         panel_map = cv2.resize(located.panel_map, (width, height))
         symbols = []
         for candidate in located.candidates:
-            if not _is_on_plate(candidate.rectangle, plate_map):
+            if candidate.score < MIN_CANDIDATE_SCORE or not _is_on_plate(
+                candidate.rectangle, plate_map
+            ):
                 continue
-            symbol = self._classifier.classify_candidate(image, candidate.rectangle)
+            symbol = self._classifier.classify_candidate(image, candidate)
             if symbol.score >= MIN_SYMBOL_SCORE:
                 symbols.append(DetectedSymbol(symbol.kind, symbol.score, candidate.rectangle))
         return SymbolDetection(tuple(symbols), panel_map)

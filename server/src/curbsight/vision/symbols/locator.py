@@ -15,7 +15,7 @@ INPUT_SCALE = 0.5
 # The network halves its input five times, so each side must be a multiple of this.
 INPUT_ALIGNMENT = 32
 # Low, for recall: the classifier rejects the false candidates.
-MIN_CENTER_SCORE = 0.2
+MIN_CENTER_SCORE = 0.15
 MAX_CANDIDATE_COUNT = 48
 MAX_CANDIDATE_IOU = 0.15
 
