@@ -6,6 +6,7 @@ from dataclasses import replace
 from cv2.typing import MatLike
 
 from curbsight.signs.panel import Panel, Symbol, TextLine
+from curbsight.vision.arrows import review_arrows
 from curbsight.vision.content import PanelContent, Phrase
 from curbsight.vision.geometry import Points, fit_text_box
 from curbsight.vision.ocr import OcrEngine, ParkingWordCounter
@@ -29,8 +30,6 @@ VIEW_LINE_WIDTHS = (190, 240)
 # A scanned phrase that scores lower was read too small or too skewed to be of further use.
 MIN_SCANNED_SCORE = 0.8
 MIN_VIEW_COVERAGE = 0.7
-# A region without words is a sign only if it has a symbol with this score.
-MIN_LONE_SYMBOL_SCORE = 0.8
 
 
 class PanelExtractor:
@@ -65,7 +64,9 @@ class PanelExtractor:
         candidates = assign_to_panels(detection, useful_phrases, view.line_width)
         rectangles = [candidate.rectangle for candidate in candidates]
         panels = [
-            read_panel(self._engine, view, candidate, rectangles)
+            review_arrows(
+                self._symbol_detector, view, read_panel(self._engine, view, candidate, rectangles)
+            )
             for candidate in select_candidate_panels(candidates)
         ]
         return select_pole_panels(
@@ -78,8 +79,7 @@ def _map_phrases(phrases: Sequence[Phrase], map_points: Callable[[Points], Point
 
 
 def _has_content(panel: PanelContent) -> bool:
-    has_word = any(len(phrase.text) > 1 for phrase in panel.phrases)
-    return has_word or any(symbol.score > MIN_LONE_SYMBOL_SCORE for symbol in panel.symbols)
+    return bool(panel.symbols) or any(len(phrase.text) > 1 for phrase in panel.phrases)
 
 
 def _build_panels(

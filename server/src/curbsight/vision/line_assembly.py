@@ -88,7 +88,7 @@ def _has_divider(first: Rectangle, second: Rectangle, image: MatLike) -> bool:
     left, right = sorted((first, second), key=lambda rectangle: rectangle.center_x)
     line = enclose_rectangles((left, right))
     # The boxes' margins may cover the divider.
-    width = max(0, right.left - left.right) + line.height / 2
+    width = max(0, right.left - left.right) + line.height / 4
     center = ((left.right + right.left) / 2, line.center_y)
     gap = cv2.getRectSubPix(image, (round(width) + 3, round(2.2 * line.height) + 1), center)
     contrast = cv2.absdiff(gap[:, 2:], gap[:, :-2]).max(axis=2)

@@ -17,6 +17,8 @@ MIN_MARK_SCORE = 0.88
 # A doubtful arrow is kept, so that it lowers the confidence. A false pictogram would add a rule.
 MIN_ARROW_SCORE = 0.4
 MIN_PICTOGRAM_SCORE = 0.5
+# Without parking text beside it, a weaker symbol is more likely a logo.
+MIN_LONE_SYMBOL_SCORE = 0.8
 # Where text and a symbol claim the same pixels, the one with this score is trusted.
 TRUSTED_SCORE = 0.9
 # The fraction of an element that another must cover for both to claim the same pixels.
@@ -48,10 +50,13 @@ def remove_noise_phrases(
 def remove_noise_symbols(
     symbols: Sequence[DetectedSymbol], phrases: Sequence[Phrase]
 ) -> list[DetectedSymbol]:
+    has_parking_text = any(phrase.parking_word_count for phrase in phrases)
     return [
         symbol
         for symbol in symbols
-        if _is_plausible(symbol) and not any(_is_letter_of(symbol, phrase) for phrase in phrases)
+        if _is_plausible(symbol)
+        and (has_parking_text or symbol.score >= MIN_LONE_SYMBOL_SCORE)
+        and not any(_is_letter_of(symbol, phrase) for phrase in phrases)
     ]
 
 

@@ -13,7 +13,8 @@ from curbsight.vision.geometry import Rectangle, TextBox
 from curbsight.vision.ocr import OcrEngine
 from curbsight.vision.rectification import PoleView
 
-BARE_UNIT_PATTERN = re.compile(r"HOU|HR|MIN")
+# A bolt in front of the unit may read as one character.
+BARE_UNIT_PATTERN = re.compile(r"\D?(?=HOU|HR|MIN)")
 NUMERAL_PATTERN = re.compile(r"(?P<number>[1-9]\d?)\s*(?P<rest>PARK.*|METER.*|)")
 # The unit is right of the panel's center by at least this many panel widths if a number is
 # printed beside it. A centered unit has its number on the line above.
@@ -44,7 +45,8 @@ def attach_numerals(
         if matches:
             numeral = max(matches, key=lambda phrase: phrase.score)
             rests = [match["rest"] for match in matches.values()]
-            text = " ".join([matches[numeral]["number"], unit.text, *rests]).strip()
+            unit_text = BARE_UNIT_PATTERN.sub("", unit.text, count=1)
+            text = " ".join([matches[numeral]["number"], unit_text, *rests]).strip()
             result = [phrase for phrase in result if phrase != unit and phrase not in matches]
             result.append(replace(unit, text=text, score=min(unit.score, numeral.score)))
     return result

@@ -30,7 +30,7 @@ def assign_to_panels(
     groups = cluster_items(
         find_panel_rectangles(detection.panel_map),
         lambda first, second: (
-            _is_inset(first, second, line_width)
+            _is_inset(first, second, arrows, line_width)
             or _are_columns_of_one_panel(first, second, arrows, line_width)
         ),
     )
@@ -72,11 +72,15 @@ def _find_owner(element: Rectangle, panels: Sequence[Rectangle]) -> Rectangle | 
     )
 
 
-def _is_inset(first: Rectangle, second: Rectangle, line_width: float) -> bool:
+def _is_inset(
+    first: Rectangle, second: Rectangle, arrows: Sequence[Rectangle], line_width: float
+) -> bool:
     """Detect a ruled cell within a sign, as opposed to a sign within a region of background."""
     inner, outer = sorted((first, second), key=lambda rectangle: rectangle.area)
     is_nested = outer.measure_coverage(inner) > MIN_INSET_COVERAGE
-    return is_nested and outer.width < MAX_PANEL_WIDTH * line_width
+    return (
+        is_nested and outer.width < MAX_PANEL_WIDTH * line_width and not _has_arrow(inner, arrows)
+    )
 
 
 def _are_columns_of_one_panel(
@@ -92,10 +96,13 @@ def _are_columns_of_one_panel(
         and first.measure_overlap_y(second) > MIN_COLUMN_ALIGNMENT * height
     )
     return are_adjacent and any(
-        (column.width < line_width or column.aspect_ratio > 1)
-        and not any(_find_owner(arrow, [column]) for arrow in arrows)
+        (column.width < line_width or column.aspect_ratio > 1) and not _has_arrow(column, arrows)
         for column in (first, second)
     )
+
+
+def _has_arrow(panel: Rectangle, arrows: Sequence[Rectangle]) -> bool:
+    return any(_find_owner(arrow, [panel]) for arrow in arrows)
 
 
 def _are_overlapping(first: Rectangle, second: Rectangle) -> bool:

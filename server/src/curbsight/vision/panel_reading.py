@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 
-from curbsight.vision.arrows import flag_doubtful_arrows
 from curbsight.vision.content import PanelContent, Phrase
 from curbsight.vision.gaps import find_printed_gaps
 from curbsight.vision.geometry import Rectangle, TextBox
@@ -32,9 +31,8 @@ def read_panel(
     boxes += [phrase.box for phrase in panel.phrases if _is_missed(phrase, panel, boxes)]
     phrases = _read_boxes(engine, view, boxes, panel)
 
-    contents = [
-        item.rectangle for item in (*phrases, *remove_noise_symbols(panel.symbols, phrases))
-    ]
+    symbols = remove_noise_symbols(panel.symbols, phrases)
+    contents = [phrase.rectangle for phrase in phrases] + [symbol.rectangle for symbol in symbols]
     for gap in find_printed_gaps(view.image, panel.rectangle, contents):
         gap_boxes = _detect_own_boxes(engine, view, gap, panel, rectangles)
         gap_phrases = _read_boxes(engine, view, gap_boxes, panel)
@@ -43,7 +41,7 @@ def read_panel(
     return PanelContent(
         panel.rectangle,
         attach_numerals(engine, view, panel.rectangle, phrases),
-        flag_doubtful_arrows(remove_noise_symbols(panel.symbols, phrases), phrases),
+        remove_noise_symbols(panel.symbols, phrases),
     )
 
 

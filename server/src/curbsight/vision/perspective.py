@@ -93,4 +93,4 @@ def _fit_vanishing_point(
         return 0, 0
     votes *= 1 - CONVERGENCE_PENALTY * np.abs(CANDIDATE_CONVERGENCES)
     slope_index, convergence_index = np.unravel_index(votes.argmax(), votes.shape)
-    return candidate_slopes[slope_index], CANDIDATE_CONVERGENCES[convergence_index]
+    return float(candidate_slopes[slope_index]), float(CANDIDATE_CONVERGENCES[convergence_index])
