@@ -1,6 +1,7 @@
 """The second stage: classifies each candidate on a crop of the full-resolution image."""
 
 import math
+from dataclasses import replace
 from pathlib import Path
 
 import cv2
@@ -36,6 +37,7 @@ CROP_HEIGHT = 32
 # ends, or continues under a sticker or past the photo's edge.
 CROP_MARGIN_X = 0.38
 CROP_MARGIN_Y = 0.22
+TAIL_EXTENSION = 0.15
 
 
 class SymbolClassifier:
@@ -44,20 +46,17 @@ class SymbolClassifier:
 
     def classify_candidate(self, image: MatLike, candidate: Candidate) -> Symbol:
         """Return the most probable symbol kind, with its probability as the score."""
-        crop = crop_candidate(image, candidate.rectangle)
-        (outputs,) = self._session.run(None, {"images": crop[None]})
-        *kind_probabilities, no_symbol_probability = outputs[0].tolist()
-        weights = {
-            kind: probability * PRIOR_WEIGHTS.get(kind, 1)
-            for kind, probability in zip(SYMBOL_CLASSES, kind_probabilities, strict=True)
-        }
-        # The locator sees the whole sign, so it knows a letter within a word from a pictogram.
-        no_symbol_weight = (
-            no_symbol_probability
-            * (NEUTRAL_CANDIDATE_SCORE / candidate.score) ** CANDIDATE_SCORE_EXPONENT
-        )
-        kind = max(weights, key=lambda kind: weights[kind])
-        return Symbol(kind, weights[kind] / (sum(weights.values()) + no_symbol_weight))
+        probabilities = self._predict_probabilities(image, candidate.rectangle)
+        # A hidden arrowhead looks like a tail, so a single arrow gets a second crop past its tail.
+        if extended := _extend_tail(
+            candidate.rectangle, _select_symbol(probabilities, candidate).kind
+        ):
+            probabilities = (probabilities + self._predict_probabilities(image, extended)) / 2
+        return _select_symbol(probabilities, candidate)
+
+    def _predict_probabilities(self, image: MatLike, rectangle: Rectangle) -> NDArray[np.floating]:
+        (outputs,) = self._session.run(None, {"images": crop_candidate(image, rectangle)[None]})
+        return np.asarray(outputs[0])
 
 
 def crop_candidate(image: MatLike, candidate: Rectangle) -> MatLike:
@@ -67,3 +66,28 @@ def crop_candidate(image: MatLike, candidate: Rectangle) -> MatLike:
     translation = np.array([(1, 0, -bounds.left), (0, 1, -bounds.top)]).round()
     region = cv2.warpAffine(image, translation, size, borderValue=OUTSIDE_COLOR)
     return cv2.resize(region, (CROP_WIDTH, CROP_HEIGHT), interpolation=cv2.INTER_AREA)
+
+
+def _select_symbol(probabilities: NDArray[np.floating], candidate: Candidate) -> Symbol:
+    """Weight the model's `probabilities` by the priors and by the locator's score."""
+    *kind_probabilities, no_symbol_probability = probabilities.tolist()
+    weights = {
+        kind: probability * PRIOR_WEIGHTS.get(kind, 1)
+        for kind, probability in zip(SYMBOL_CLASSES, kind_probabilities, strict=True)
+    }
+    # The locator sees the whole sign, so it distinguishes a letter in a word from a pictogram.
+    no_symbol_factor = (NEUTRAL_CANDIDATE_SCORE / candidate.score) ** CANDIDATE_SCORE_EXPONENT
+    total_weight = sum(weights.values()) + no_symbol_probability * no_symbol_factor
+    best_kind = max(weights, key=lambda kind: weights[kind])
+    return Symbol(best_kind, weights[best_kind] / total_weight)
+
+
+def _extend_tail(rectangle: Rectangle, kind: SymbolKind) -> Rectangle | None:
+    extension = TAIL_EXTENSION * rectangle.width
+    match kind:
+        case SymbolKind.LEFT_ARROW:
+            return replace(rectangle, right=rectangle.right + extension)
+        case SymbolKind.RIGHT_ARROW:
+            return replace(rectangle, left=rectangle.left - extension)
+        case _:
+            return None

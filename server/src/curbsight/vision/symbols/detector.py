@@ -12,7 +12,9 @@ from curbsight.vision.symbols.locator import SymbolLocator
 
 # Low enough to keep an arrow whose probability is divided among three directions.
 MIN_SYMBOL_SCORE = 0.25
+# Weaker candidates are many and almost all false: they are worth their time only in training.
 MIN_CANDIDATE_SCORE = 0.25
+# A symbol must overlap a pixel with at least this probability of being on a plate.
 MIN_PLATE_SCORE = 0.4
 
 
