@@ -7,6 +7,7 @@ from pathlib import Path
 import cv2
 import numpy as np
 from cv2.typing import MatLike
+from numpy.typing import NDArray
 
 from curbsight.signs.panel import Symbol, SymbolKind
 from curbsight.vision.geometry import Rectangle
