@@ -36,6 +36,18 @@ def test_harmless_text_gives_no_warning(text):
         pytest.param("NO PARKING 6AM-5PM 9AM-1PM SAT", id="overlapping hours"),
         pytest.param("NO PARKING\nTHURSDAV", id="corrected day without hours"),
         pytest.param("3P 9AM-5PM\nMON-FRI\n93 67\nSAT", id="garbled row"),
+        pytest.param("NO PARKING M-F 7-9 4-6", id="bare hours"),
+        pytest.param("NO OVERNIGHT PARKING", id="hours not posted"),
+        pytest.param("NO PARKING 9PM-5AM MON-FRI AND WEEKENDS", id="weekend nights or whole days"),
+        pytest.param("PAY TO PARK FREE PARKING 9PM-5AM", id="hours that may be the free ones"),
+        pytest.param("NO PARKING SPECIAL EVENT", id="reason or condition"),
+        pytest.param("RESERVED PARKING NO PARKING 1-5AM", id="two headings above one schedule"),
+        pytest.param("NO STOPPING 6-8AM NO PARKING", id="second heading without a schedule"),
+        pytest.param("NO PARKING 6-8AM EXCEPT ON DEC 25", id="excepted date"),
+        pytest.param("PERMIT ZONE NO PERMIT REQUIRED SUNDAY", id="days of a notice"),
+        pytest.param("NO PARKING SAM-10AM", id="letter that resembles several digits"),
+        pytest.param("3 HR PARKING 9AM-3PM PARKING 3-7PM", id="second sign without its NO"),
+        pytest.param("PARALLEL", id="permission that does not mention parking"),
         pytest.param("NO PARKING 6AM-15PM", id="impossible hour"),
         pytest.param("NO PARKING 6-8AM HOLIDAYS", id="holidays without days"),
         pytest.param("NO PARKING EXCEPT SUN 9AM-1PM", id="hours of the ban or of the exception"),
@@ -75,3 +87,9 @@ def test_weak_pictogram_beside_its_words_gives_no_warning():
 
 def test_unknown_word_below_a_limit_is_shown_to_the_driver():
     assert parse_rule("3 HR PARKING\n9AM-5PM\nCLERGY").exceptions == ("Also says “CLERGY”",)
+
+
+def test_barely_legible_sign_with_many_doubts_fails():
+    panel = build_panel("NO PARKING", TextLine("3:00-5:00 MON XQZ PM EXCEPT", 0.5))
+
+    assert not parse_panels([panel]).is_usable

@@ -1,5 +1,6 @@
 import pytest
 
+from curbsight.signs.rule import ALL_DAYS
 from tests.parser.helpers import format_hours, parse_pole, parse_rule
 
 
@@ -16,6 +17,8 @@ from tests.parser.helpers import format_hours, parse_pole, parse_rule
         ("AUG 9, 2031", ("2031-08-09", "2031-08-09")),
         ("AUG 9 - SEPT 2, 2031", ("2031-08-09", "2031-09-02")),
         ("12/30/31 TO 01/02/32", ("2031-12-30", "2032-01-02")),
+        ("BETWEEN NOV 15 AND MAR 31", ("11-15", "03-31")),
+        ("START DATE 8/9/31 END DATE 8/13/31", ("2031-08-09", "2031-08-13")),
         ("YEAR ROUND", (None, None)),
     ],
 )
@@ -25,7 +28,9 @@ def test_wording_gives_dates(text, expected_dates):
     assert (rule.start_date, rule.end_date) == expected_dates
 
 
-@pytest.mark.parametrize("text", ["FEB 30 - MAR 5", "08/09/31 - 08/02/31", "- MAR 31", "NOV 15 -"])
+@pytest.mark.parametrize(
+    "text", ["FEB 30 - MAR 5", "08/09/31 - 08/02/31", "- MAR 31", "NOV 15 -", "EFFECTIVE 8/9/31"]
+)
 def test_invalid_or_partial_dates_do_not_narrow_the_rule(text):
     assert parse_rule(f"NO PARKING {text}").start_date is None
 
@@ -41,6 +46,12 @@ def test_invalid_or_partial_dates_do_not_narrow_the_rule(text):
 )
 def test_wording_gives_days_of_month(text, expected_dates):
     assert parse_rule(f"NO PARKING {text}").days_of_month == tuple(expected_dates)
+
+
+def test_weekdays_of_two_dates_do_not_exclude_the_days_between():
+    rule = parse_rule("NO PARKING MON AUG 11 - FRI AUG 15")
+
+    assert (rule.days, rule.start_date, rule.end_date) == (ALL_DAYS, "08-11", "08-15")
 
 
 def test_hours_after_a_month_are_not_its_date():

@@ -35,8 +35,11 @@ def test_permit_only_space_has_no_visitor_limit(text):
     assert (rule.kind, rule.max_minutes, rule.permit_zones) == (RuleKind.PERMIT, None, ("S",))
 
 
-def test_shared_bay_limits_drivers_without_a_permit():
-    rule = parse_rule("Mon-Sat 9am-5pm Permit holders K or 3 hours")
+@pytest.mark.parametrize(
+    "text", ["9am-5pm Permit holders K or 3 hours", "Permit holders K only 9am-5pm or 3 hours"]
+)
+def test_shared_bay_limits_drivers_without_a_permit(text):
+    rule = parse_rule(text)
 
     assert (rule.max_minutes, rule.permit_zones) == (180, ("K",))
 
@@ -83,3 +86,8 @@ def test_exemption_covers_the_ban_from_which_the_limit_is_excepted():
     reading = parse_pole("NO PARKING EXCEPT 3 HR PARKING 9AM-5PM DISTRICT 61 PERMITS EXEMPT")
 
     assert {rule.permit_zones for rule in reading.rules} == {("61",)}
+
+
+@pytest.mark.parametrize("text", ["ZONE 61 PERMITS NOT VALID", "INCLUDING ZONE 61 PERMIT HOLDERS"])
+def test_denied_exemption_exempts_nobody(text):
+    assert parse_rule(f"NO PARKING 1-5AM {text}").permit_zones == ()

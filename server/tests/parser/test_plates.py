@@ -42,6 +42,13 @@ def test_hours_plate_modifies_the_sign_above():
     assert format_hours(parse_rule("3 HOUR PARKING", "9AM-3PM")) == "09:00-15:00"
 
 
+@pytest.mark.parametrize(
+    "text", ["SCHOOL ZONE 7AM-4PM", "RECYCLING TUESDAY", "SCHOOL WHEN FLASHING"]
+)
+def test_schedule_of_another_subject_does_not_narrow_the_ban_above(text):
+    assert parse_rule("NO WAITING", text) == parse_rule("NO WAITING")
+
+
 def test_lone_ban_joins_the_reason_below_it():
     assert parse_rule("NO PARKING", "STREET SWEEPING FRI 1-3PM").kind is RuleKind.STREET_CLEANING
 

@@ -1,6 +1,6 @@
 import pytest
 
-from curbsight.signs.rule import RuleKind, Side
+from curbsight.signs.rule import ALL_DAYS, RuleKind, Side
 from tests.parser.helpers import MONDAY_TO_FRIDAY, format_hours, parse_pole, parse_rule
 
 
@@ -13,6 +13,25 @@ def test_new_heading_takes_the_hours_after_it():
         (RuleKind.NO_STOPPING, None, "06:00-08:00"),
         (RuleKind.TIME_LIMIT, 180, "08:00-17:00"),
     ]
+
+
+def test_tow_away_hours_are_not_those_of_the_limit_above():
+    assert describe_rules("3 HOUR PARKING 8AM-3PM TOW-AWAY 3-7PM") == [
+        (RuleKind.TIME_LIMIT, 180, "08:00-15:00"),
+        (RuleKind.TOW_AWAY, None, "15:00-19:00"),
+    ]
+
+
+def test_conditional_tow_away_leaves_the_rule_above_unconditional():
+    rules = parse_pole("PERMIT PARKING ONLY TOW ZONE DURING SNOW EMERGENCY").rules
+
+    assert [rule.condition for rule in rules] == [None, "During snow emergency"]
+
+
+def test_ban_at_any_time_does_not_take_the_days_of_the_next_heading():
+    rules = parse_pole("NO PARKING ANY TIME NO STOPPING WEEKDAYS").rules
+
+    assert [rule.days for rule in rules] == [ALL_DAYS, MONDAY_TO_FRIDAY]
 
 
 def test_hours_may_stand_above_their_headings():

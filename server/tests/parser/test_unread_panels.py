@@ -1,7 +1,7 @@
 import pytest
 
 from curbsight.parser.pole import MAX_CHARACTER_COUNT, MAX_PANEL_COUNT, parse_panels
-from curbsight.signs.panel import Box
+from curbsight.signs.panel import Box, SymbolKind
 from curbsight.signs.reading import FAILURE_THRESHOLD, WARNING_THRESHOLD, UnreadPanel
 from tests.parser.helpers import build_panel, parse_pole
 
@@ -50,3 +50,7 @@ def test_more_rules_than_any_pole_has_fails():
 
 def test_more_panels_than_any_pole_has_fails():
     assert not parse_pole(*["3P"] * (MAX_PANEL_COUNT + 1)).is_usable
+
+
+def test_pictogram_among_unknown_words_gives_no_rule():
+    assert parse_panels([build_panel("LAUNDROMAT", SymbolKind.NO_STOPPING)]).rules == ()

@@ -65,6 +65,8 @@ class Days:
     has_holidays: bool = False
     is_school_days: bool = False
     is_excluded: bool = False
+    # "AND WEEKENDS" may mean the posted hours, or all day.
+    is_ambiguous: bool = False
 
 
 @dataclass(frozen=True)

@@ -2,8 +2,8 @@
 
 from collections.abc import Sequence
 
+from curbsight.parser.confidence.classification import is_parking_sign, is_unread_sign
 from curbsight.parser.confidence.score import estimate_confidence
-from curbsight.parser.confidence.triage import is_parking_sign, is_unread_sign
 from curbsight.parser.semantics.payment import apply_payment_instructions
 from curbsight.parser.semantics.permits import share_permit_exemptions
 from curbsight.parser.semantics.plates import assemble_signs
@@ -37,4 +37,6 @@ def parse_panels(panels: Sequence[Panel]) -> Reading:
 
 
 def _count_characters(panel: Panel) -> int:
-    return sum(len(item.text) if isinstance(item, TextLine) else 1 for item in panel.elements)
+    return sum(
+        len(element.text) if isinstance(element, TextLine) else 1 for element in panel.elements
+    )

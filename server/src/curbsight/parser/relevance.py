@@ -7,6 +7,7 @@ from curbsight.signs.panel import Panel, TextLine
 # These are as common on shop fronts and other road signs as on parking signs.
 _GENERAL_KINDS = {
     TokenKind.AND,
+    TokenKind.BOUNDARY,
     TokenKind.COLOR,
     TokenKind.DASH,
     TokenKind.FILLER,

@@ -1,5 +1,6 @@
 """The tokenizer's output."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from curbsight.parser.vocabulary import TokenKind
@@ -18,3 +19,9 @@ class Token:
     is_corrected: bool = False
     # Whether no space separates the token from the previous one, as with the 2 of B2.
     is_attached: bool = False
+
+
+def format_tokens(tokens: Iterable[Token]) -> str:
+    """Return the printed words of `tokens` in lower case, for text that users see."""
+    text = " ".join(token.spelling for token in tokens if token.spelling)
+    return text.replace(" - ", "-").replace(" / ", "/").replace(" ,", ",").strip("-/,& ").lower()

@@ -56,6 +56,7 @@ class TokenKind(StrEnum):
     EVEN_DATES = auto()
     MONTH = auto()
     ALL_YEAR = auto()
+    BOUNDARY = auto()
 
     WHEN = auto()
     TRIGGER = auto()
@@ -79,6 +80,7 @@ class TokenKind(StrEnum):
 
 # The kinds that join the two ends of a range.
 LINK_KINDS = (TokenKind.DASH, TokenKind.TO)
+USER_KINDS = (TokenKind.USER_CLASS, TokenKind.LOADING_USER)
 
 _TABLES = tomllib.loads(files(__package__).joinpath("vocabulary.toml").read_text(encoding="utf-8"))
 

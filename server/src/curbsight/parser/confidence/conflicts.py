@@ -32,7 +32,7 @@ def _is_permanent_ban(regulation: Regulation) -> bool:
 
 
 def _is_overridden(regulation: Regulation, ban: Regulation) -> bool:
-    """Return whether `ban` makes `regulation` pointless, so that its hours or arrow were missed."""
+    """If `ban` makes `regulation` ineffective, its own hours or arrow were probably missed."""
     if regulation.is_prohibition:
         return not ban.get_clauses(Arrow) and regulation.side is not Side.BOTH
     return ban.side in (Side.BOTH, regulation.side)

@@ -2,11 +2,13 @@
 
 from itertools import pairwise
 
-from curbsight.parser.clauses import Arrow, Days
+from curbsight.parser.clauses import Arrow, Days, TimeRange
 from curbsight.parser.semantics.sign import Sign
 from curbsight.parser.vocabulary import TokenKind
+from curbsight.signs.rule import RuleKind
 
 _SCHEDULE_KINDS = {
+    TokenKind.HOLIDAY,
     TokenKind.MERIDIEM,
     TokenKind.MIDNIGHT,
     TokenKind.MONTH,
@@ -14,6 +16,8 @@ _SCHEDULE_KINDS = {
     TokenKind.OF_MONTH,
     TokenKind.ORDINAL,
     TokenKind.WEEKDAY,
+    TokenKind.WEEKEND,
+    TokenKind.WORKWEEK,
 }
 _KEYWORD_KINDS = {
     *_SCHEDULE_KINDS,
@@ -26,10 +30,10 @@ _KEYWORD_KINDS = {
     TokenKind.MINUTE,
     TokenKind.WHEN,
 }
-_LINK_WORDS = ("-", "&", "THRU", "TO")
+_LINK_WORDS = ("-", "/", "&", "THRU", "TO")
 
 
-def _has_stray_keyword(sign: Sign) -> bool:
+def _has_unexplained_keyword(sign: Sign) -> bool:
     """HOUR without its number, or half a time range."""
     return any(
         token.kind in _KEYWORD_KINDS or ":" in token.text for token in sign.unexplained_tokens
@@ -37,7 +41,7 @@ def _has_stray_keyword(sign: Sign) -> bool:
 
 
 def _has_garbled_schedule(sign: Sign) -> bool:
-    """An unknown word or a spare number directly beside a day or a time."""
+    """An unknown word or an unexplained number directly beside a day or a time."""
     schedule_tokens = {
         token for token in sign.rule_tokens if token.kind in {*_SCHEDULE_KINDS, TokenKind.NUMBER}
     }
@@ -56,9 +60,10 @@ def _has_garbled_schedule(sign: Sign) -> bool:
 
 def _has_lost_day(sign: Sign) -> bool:
     """A link with a day on one side only: "MON &", "- FRI"."""
-    spare_links = {token for token in sign.unexplained_tokens if token.text in _LINK_WORDS}
+    unexplained_links = {token for token in sign.unexplained_tokens if token.text in _LINK_WORDS}
     return any(
-        {first, second} & spare_links and TokenKind.WEEKDAY in (first.kind, second.kind)
+        {first, second} & unexplained_links
+        and {first.kind, second.kind} & {TokenKind.WEEKDAY, TokenKind.WEEKEND}
         for first, second in pairwise(sign.tokens)
         if first.line_index == second.line_index
     )
@@ -66,8 +71,24 @@ def _has_lost_day(sign: Sign) -> bool:
 
 def _has_lost_hours(sign: Sign) -> bool:
     """Days without hours are rare, so they are trusted only on a cleanly read sign."""
-    has_days_alone = any(set(map(type, item.schedule)) == {Days} for item in sign.regulations)
+    has_days_alone = any(
+        set(map(type, regulation.schedule)) == {Days} for regulation in sign.regulations
+    )
     return has_days_alone and (_has_corrected_word(sign) or _has_unexplained_text(sign))
+
+
+def _has_unposted_hours(sign: Sign) -> bool:
+    """NO OVERNIGHT PARKING leaves its hours to local law."""
+    has_hours = any(regulation.has_type(TimeRange) for regulation in sign.regulations)
+    return not has_hours and any("OVERNIGHT" in token.text for token in sign.rule_tokens)
+
+
+def _has_unclear_permission(sign: Sign) -> bool:
+    """PARALLEL or UNRESTRICTED gives a yes without limits, so the sign must be about parking."""
+    is_permission = all(regulation.kind is RuleKind.OTHER for regulation in sign.regulations)
+    return is_permission and not any(
+        token.kind is TokenKind.PARKING or "PARK" in token.text for token in sign.tokens
+    )
 
 
 def _has_unassigned_arrow(sign: Sign) -> bool:
@@ -84,10 +105,12 @@ def _has_unexplained_text(sign: Sign) -> bool:
 
 
 SERIOUS_SIGN_CHECKS = (
-    _has_stray_keyword,
+    _has_unexplained_keyword,
     _has_garbled_schedule,
     _has_lost_day,
     _has_lost_hours,
+    _has_unposted_hours,
+    _has_unclear_permission,
     _has_unassigned_arrow,
 )
 MINOR_SIGN_CHECKS = (_has_corrected_word, _has_unexplained_text)

@@ -1,8 +1,9 @@
 """Triggers that no calendar gives: DURING SNOW EMERGENCY, EVENT DAYS, VEHICLES OVER 6 FT HIGH."""
 
 from curbsight.parser.clauses import Condition
-from curbsight.parser.grammar.cursor import Cursor, format_tokens
+from curbsight.parser.grammar.cursor import Cursor
 from curbsight.parser.grammar.free_text import accept_free_text
+from curbsight.parser.tokens import format_tokens
 from curbsight.parser.vocabulary import TokenKind
 
 _TRIGGER_KINDS = {TokenKind.TRIGGER, TokenKind.OCCASION}
@@ -18,11 +19,11 @@ _USER_GROUP_KINDS = (
 
 
 def parse_condition(cursor: Cursor) -> Condition | None:
-    """condition = ["&" | OR] free text that has a TRIGGER or an OCCASION
+    """condition = ["&" | OR | "INCLUDING"] free text that has a TRIGGER or an OCCASION
 
     A condition stops a rule from prohibiting, so WHEN before unknown words is not enough.
     """
-    has_conjunction = cursor.accept_text("&", "OR") is not None
+    has_conjunction = cursor.accept_text("&", "OR", "INCLUDING") is not None
     if not cursor.has_kind(*_KNOWN_KINDS, TokenKind.UNKNOWN):
         return None
     legible_lines = {token.line_index for token in cursor.tokens if token.kind in _KNOWN_KINDS}

@@ -1,6 +1,6 @@
 """A position in a list of tokens, with backtracking."""
 
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Sequence
 from typing import Any, TypeVar
 
 from curbsight.parser.tokens import Token
@@ -88,9 +88,3 @@ class Cursor:
 
     def get_tokens_since(self, start_index: int) -> tuple[Token, ...]:
         return tuple(self.tokens[start_index : self.index])
-
-
-def format_tokens(tokens: Iterable[Token]) -> str:
-    """Return the printed words of `tokens` in lower case, for text that users see."""
-    text = " ".join(token.spelling for token in tokens if token.spelling)
-    return text.replace(" - ", "-").replace(" / ", "/").replace(" ,", ",").strip("-/,& ").lower()

@@ -13,6 +13,7 @@ from curbsight.parser.windows import ALL_DATES
 
 _MONTH_NAMES = PHRASES_BY_KIND[TokenKind.MONTH]
 _CENTURY = 2000
+_YEAR_LENGTH = 4
 # Stands in for the year of a yearly date, so that 29 February is valid.
 _LEAP_YEAR = 2000
 
@@ -44,25 +45,37 @@ def parse_date_range(cursor: Cursor) -> DateRange | None:
     if cursor.accept_kind(TokenKind.ALL_YEAR):
         return DateRange(None, None)
     is_numeric = cursor.can_parse(_parse_numeric_date)
-    follows_link = cursor.has_kind(*LINK_KINDS, offset=-1)
+    is_open_range = cursor.has_kind(*LINK_KINDS, TokenKind.BOUNDARY, offset=-1)
     start = _parse_date(cursor)
     if start is None:
         return None
-    end = cursor.try_parse(lambda cursor: _parse_range_end(cursor, start))
+    if end := cursor.try_parse(lambda cursor: _parse_range_end(cursor, start)):
+        return _build_range(start, end)
     # A date narrows a rule sharply, so a single one must be unmistakable: not the fraction 1/2,
-    # the verb MAY, or half of a range.
-    is_single_date = start.day and (start.year or not is_numeric) and not follows_link
-    if end is None and (not is_single_date or cursor.has_kind(*LINK_KINDS)):
+    # the verb MAY, or one end of a range.
+    is_complete = start.day and (start.year or not is_numeric)
+    if not is_complete or is_open_range or cursor.has_kind(*LINK_KINDS):
         return None
-    try:
-        return _build_range(start, end or start)
-    except ValueError:
-        return None
+    return _build_range(start, start)
+
+
+def parse_dates_with_weekdays(cursor: Cursor) -> DateRange | None:
+    """dates_with_weekdays = WEEKDAY date TO WEEKDAY date, which includes the days between"""
+    start = _parse_weekday_and_date(cursor)
+    end = _parse_weekday_and_date(cursor) if cursor.accept_run(*LINK_KINDS) else None
+    return _build_range(start, end) if start and end else None
+
+
+def _parse_weekday_and_date(cursor: Cursor) -> _PartialDate | None:
+    weekday = cursor.accept_kind(TokenKind.WEEKDAY)
+    cursor.accept_text(",")
+    return _parse_date(cursor) if weekday else None
 
 
 def _parse_range_end(cursor: Cursor, start: _PartialDate) -> _PartialDate | None:
-    """Without a dash, a second date still ends a range: that reading covers both dates."""
+    """Even without a link, a second date ends a range: that reading covers both dates."""
     is_linked = cursor.accept_run(*LINK_KINDS)
+    cursor.accept_kind(TokenKind.AND, TokenKind.BOUNDARY)
     if end := _parse_date(cursor):
         return end
     day = _parse_day(cursor) if is_linked else None
@@ -121,18 +134,21 @@ def _parse_year(cursor: Cursor) -> int | None:
 
 
 def _parse_integer(cursor: Cursor) -> int | None:
-    token = cursor.accept_token(lambda token: token.text.isdigit() and len(token.text) <= 4)
+    token = cursor.accept_token(
+        lambda token: token.text.isdigit() and len(token.text) <= _YEAR_LENGTH
+    )
     return int(token.text) if token else None
 
 
-def _build_range(start: _PartialDate, end: _PartialDate) -> DateRange:
-    """Raises ValueError if a date does not exist, or if a range with a year is reversed."""
+def _build_range(start: _PartialDate, end: _PartialDate) -> DateRange | None:
+    """Return None if a date does not exist, or if a range with a year is reversed."""
     year = end.year or start.year
-    first = date(start.year or year or _LEAP_YEAR, start.month, start.day or 1)
-    _, month_length = calendar.monthrange(year or _LEAP_YEAR, end.month)
-    last = date(year or _LEAP_YEAR, end.month, end.day or month_length)
+    try:
+        first = date(start.year or year or _LEAP_YEAR, start.month, start.day or 1)
+        _, month_length = calendar.monthrange(year or _LEAP_YEAR, end.month)
+        last = date(year or _LEAP_YEAR, end.month, end.day or month_length)
+    except ValueError:
+        return None
     if year is None:
         return DateRange(f"{first:%m-%d}", f"{last:%m-%d}")
-    if last < first:
-        raise ValueError(f"end date {last} is before start date {first}")
-    return DateRange(first.isoformat(), last.isoformat())
+    return DateRange(first.isoformat(), last.isoformat()) if first <= last else None

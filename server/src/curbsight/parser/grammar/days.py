@@ -3,13 +3,19 @@
 from dataclasses import replace
 
 from curbsight.parser.clauses import Days, Exemption
-from curbsight.parser.grammar.cursor import Cursor, format_tokens
+from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.grammar.times import parse_time_range
+from curbsight.parser.tokens import format_tokens
 from curbsight.parser.vocabulary import LINK_KINDS, PHRASES_BY_KIND, TokenKind
 from curbsight.signs.rule import ALL_DAYS, LAST_WEEK_OF_MONTH
 
 _WEEKDAY_NAMES = PHRASES_BY_KIND[TokenKind.WEEKDAY]
-# These are also zone names and stray letters, so they count only in a range: M-F.
-_WEEKDAY_INITIALS = {"SU": 0, "M": 1, "MO": 1, "TU": 2, "W": 3, "TH": 4, "F": 5, "FR": 5, "SA": 6}
+# These are also zone names and misread marks, so they count only in a range or a list: M-F.
+_WEEKDAY_INITIALS = {
+    initial: day
+    for day, initials in enumerate(["SU", "M MO", "T TU", "W", "TH", "F FR", "SA"])
+    for initial in initials.split()
+}
 _WORKWEEK = frozenset({1, 2, 3, 4, 5})
 _NAMED_DAYS = {
     TokenKind.EVERY_DAY: Days(frozenset(ALL_DAYS)),
@@ -22,7 +28,8 @@ _NAMED_DAYS = {
 def parse_days(cursor: Cursor) -> Days | None:
     """days = [EXCEPT] [weeks] day_list [weeks OF_MONTH] [ONLY | EXCEPTED]"""
     has_except = cursor.accept_kind(TokenKind.EXCEPT)
-    cursor.accept_text("ON")
+    cursor.accept_text("ON", "FOR")
+    cursor.accept_text("THE")
     weeks = cursor.try_parse(_parse_weeks)
     days = _parse_day_list(cursor)
     if days is None:
@@ -30,8 +37,8 @@ def parse_days(cursor: Cursor) -> Days | None:
     weeks = weeks or cursor.try_parse(_parse_trailing_weeks)
     cursor.accept_kind(TokenKind.OF_MONTH)
     cursor.accept_suffix("ONLY")
-    is_excluded = bool(has_except or cursor.accept_kind(TokenKind.EXCEPTED))
-    return replace(days, weeks_of_month=weeks or (), is_excluded=is_excluded)
+    has_excepted = not _is_most_of_week(days) and cursor.accept_kind(TokenKind.EXCEPTED)
+    return replace(days, weeks_of_month=weeks or (), is_excluded=bool(has_except or has_excepted))
 
 
 def parse_included_days(cursor: Cursor) -> Days | None:
@@ -49,7 +56,12 @@ def parse_free_days(cursor: Cursor) -> Exemption | None:
     if has_prefix := cursor.accept_text("FREE"):
         cursor.accept_kind(TokenKind.PARKING)
         cursor.accept_text("ON")
-    if _parse_day_list(cursor) is None or not (has_prefix or cursor.accept_text("FREE")):
+    if _parse_day_list(cursor) is None:
+        return None
+    # In "MON-SAT FREE SUNDAY" the word belongs to the schedule after it.
+    if not has_prefix and (
+        not cursor.accept_text("FREE") or cursor.can_parse(parse_days, parse_time_range)
+    ):
         return None
     return Exemption(format_tokens(cursor.get_tokens_since(start_index)).title())
 
@@ -61,24 +73,50 @@ def parse_weekday(cursor: Cursor) -> int | None:
 
 def _parse_day_list(cursor: Cursor) -> Days | None:
     """day_list = item {[AND | OR | DASH] item}"""
-    if (first_item := _parse_item(cursor)) is None:
+    first_item = cursor.try_parse(_parse_item) or _parse_listed_initial(cursor)
+    if first_item is None:
         return None
+    first_end_index = cursor.index
     items = [first_item]
     while item := cursor.try_parse(_parse_next_item):
         items.append(item)
+    # "MON-FRI, HOLIDAYS EXCEPTED" excepts only the holidays; "SAT, SUN EXCEPTED" both days.
+    if cursor.has_kind(TokenKind.EXCEPTED) and _is_most_of_week(first_item):
+        cursor.index = first_end_index
+        return first_item
     return Days(
         frozenset(day for item in items for day in item.days),
         has_holidays=any(item.has_holidays for item in items),
         is_school_days=any(item.is_school_days for item in items),
+        is_ambiguous=len(items) > 1 and cursor.has_kind(TokenKind.WEEKEND, offset=-1),
     )
+
+
+def _is_most_of_week(days: Days) -> bool:
+    return len(days.days) >= len(_WORKWEEK)
+
+
+def _parse_listed_initial(cursor: Cursor) -> Days | None:
+    """Match the M of "M, W, F", but not of "ZONE M & W"."""
+    if cursor.has_kind(TokenKind.ZONE, TokenKind.PERMIT, offset=-1):
+        return None
+    day = _parse_weekday_or_initial(cursor)
+    if day is None or not cursor.has_kind(TokenKind.AND) or not cursor.can_parse(_parse_next_item):
+        return None
+    return Days(frozenset({day}))
 
 
 def _parse_next_item(cursor: Cursor) -> Days | None:
     separators = cursor.accept_run(TokenKind.AND, TokenKind.OR, TokenKind.DASH)
-    item = _parse_item(cursor)
-    # "MON-FRI, HOLIDAYS EXCEPTED" excepts only the holidays; "SUN & HOLIDAYS EXCEPTED" both.
-    is_joined = any(separator.text != "," for separator in separators)
-    return None if cursor.has_kind(TokenKind.EXCEPTED) and not is_joined else item
+    if separators:
+        cursor.accept_text("ON")
+    follows_holidays = cursor.has_kind(TokenKind.HOLIDAY, offset=-1)
+    if item := cursor.try_parse(_parse_item):
+        # In "EXCEPT HOLIDAYS TUESDAY" and "EXCEPT SUN MON-SAT" a second list starts.
+        starts_list = not separators and (follows_holidays or _is_most_of_week(item))
+        return None if starts_list else item
+    day = _parse_weekday_or_initial(cursor) if separators else None
+    return None if day is None else Days(frozenset({day}))
 
 
 def _parse_item(cursor: Cursor) -> Days | None:
@@ -101,8 +139,11 @@ def _parse_holidays(cursor: Cursor) -> Days | None:
 
 def _parse_weekday_chain(cursor: Cursor) -> Days | None:
     """Two linked days are a range, MON-FRI. More are a list, MON-WED-FRI."""
+    is_between = cursor.accept_text("BETWEEN")
     if (first_day := _parse_weekday_or_initial(cursor)) is None:
         return None
+    if is_between and cursor.accept_text("&") and (last_day := parse_weekday(cursor)) is not None:
+        return _build_range(first_day, last_day)
     days = [first_day]
     while (day := cursor.try_parse(_parse_linked_weekday)) is not None:
         days.append(day)

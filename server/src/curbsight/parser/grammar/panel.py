@@ -5,14 +5,23 @@ from collections.abc import Callable, Sequence
 from curbsight.parser.clauses import Arrow, Clause, Heading, Marker, Unexplained
 from curbsight.parser.grammar.conditions import parse_condition
 from curbsight.parser.grammar.cursor import Cursor
-from curbsight.parser.grammar.dates import parse_date_range, parse_days_of_month
+from curbsight.parser.grammar.dates import (
+    parse_date_range,
+    parse_dates_with_weekdays,
+    parse_days_of_month,
+)
 from curbsight.parser.grammar.days import parse_days, parse_free_days, parse_included_days
 from curbsight.parser.grammar.free_text import accept_details
 from curbsight.parser.grammar.limits import parse_time_limit
 from curbsight.parser.grammar.remarks import parse_remark
 from curbsight.parser.grammar.spans import parse_alternate_date_span, parse_weekly_span
 from curbsight.parser.grammar.times import parse_time_range
-from curbsight.parser.grammar.users import parse_exemption, parse_reservation, parse_vehicle_ban
+from curbsight.parser.grammar.users import (
+    parse_denied_exemption,
+    parse_exemption,
+    parse_reservation,
+    parse_vehicle_ban,
+)
 from curbsight.parser.grammar.zones import parse_neighborhood, parse_zones
 from curbsight.parser.tokens import Token
 from curbsight.parser.vocabulary import TokenKind
@@ -78,6 +87,7 @@ _PRODUCTIONS: tuple[Callable[[Cursor], Clause | Sequence[Clause] | None], ...] =
     parse_alternate_date_span,
     parse_time_range,
     parse_time_limit,
+    parse_dates_with_weekdays,
     parse_included_days,
     parse_free_days,
     parse_days,
@@ -87,6 +97,7 @@ _PRODUCTIONS: tuple[Callable[[Cursor], Clause | Sequence[Clause] | None], ...] =
     _parse_parking_position,
     parse_neighborhood,
     parse_condition,
+    parse_denied_exemption,
     parse_exemption,
     parse_vehicle_ban,
     parse_reservation,

@@ -9,14 +9,14 @@ from curbsight.parser.vocabulary import TokenKind
 
 
 def parse_remark(cursor: Cursor) -> Remark | None:
-    """remark = notice | other_duration | measurement | price | FILLER"""
+    """remark = notice | other_duration | measurement | price | FILLER | BOUNDARY"""
     start_index = cursor.index
     is_match = (
         cursor.try_parse(_parse_notice)
         or cursor.try_parse(_parse_other_duration)
         or cursor.try_parse(_parse_measurement)
         or cursor.try_parse(_parse_price)
-        or cursor.accept_kind(TokenKind.FILLER)
+        or cursor.accept_kind(TokenKind.FILLER, TokenKind.BOUNDARY)
     )
     return Remark(cursor.get_tokens_since(start_index)) if is_match else None
 

@@ -1,11 +1,12 @@
 """Times of day: 8AM-6PM, 7-9A, 10:30 TO NOON, 7.30-18.30, 730-4."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import product
 
 from curbsight.parser.clauses import ANY_TIME, TimeRange
-from curbsight.parser.grammar.cursor import Cursor, format_tokens
+from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.tokens import format_tokens
 from curbsight.parser.vocabulary import LINK_KINDS, TokenKind
 from curbsight.parser.windows import measure_duration
 from curbsight.signs.rule import MINUTES_PER_DAY, MINUTES_PER_HOUR
@@ -56,7 +57,7 @@ def parse_time(cursor: Cursor) -> ClockTime | None:
         return None
     offset = cursor.try_parse(_parse_meridiem)
     if minute >= _NOON + MINUTES_PER_HOUR:
-        # "18.30PM" is careless but clear. "15PM" is misread.
+        # "18.30PM" is redundant but clear. "15PM" is misread.
         is_valid = offset is None or (offset == _NOON and not number.text.isdigit())
         return ClockTime((minute,), is_24_hour=True) if is_valid else None
     if offset is not None:
@@ -76,18 +77,24 @@ def _parse_24_hours(cursor: Cursor) -> TimeRange | None:
 def _parse_linked_times(cursor: Cursor) -> TimeRange | None:
     """linked_times = time TO time | "BETWEEN" time "&" time"""
     start_index = cursor.index
-    is_after_days = cursor.has_kind(*_DAY_KINDS, offset=-1)
+    follows_text = not cursor.is_at_line_start or cursor.has_kind(
+        *_DAY_KINDS, *_TIME_WORD_KINDS, offset=-1
+    )
+    follows_dash = cursor.has_kind(TokenKind.DASH, offset=-1)
     link_kind = TokenKind.AND if cursor.accept_text("BETWEEN") else TokenKind.TO
     start = parse_time(cursor)
     if start is None or not cursor.accept_run(TokenKind.DASH, link_kind):
         return None
     if (end := parse_time(cursor)) is None:
         return None
-    # Away from any day, 7-1 is more likely a part number than a range of hours.
-    is_bare = _BARE_RANGE_PATTERN.fullmatch(format_tokens(cursor.get_tokens_since(start_index)))
-    if is_bare and not is_after_days and not cursor.has_kind(*_DAY_KINDS, TokenKind.EXCEPT):
+    tokens = cursor.get_tokens_since(start_index)
+    if not _BARE_RANGE_PATTERN.fullmatch(format_tokens(tokens)):
+        return _resolve_range(start, end)
+    # Two bare numbers may also be a part number (R7-1), a phone number (3-1-1) or a date stamp.
+    is_code = tokens[0].is_attached or follows_dash or cursor.has_kind(TokenKind.DASH)
+    if is_code or not (follows_text or cursor.has_kind(*_DAY_KINDS, TokenKind.EXCEPT)):
         return None
-    return _resolve_range(start, end)
+    return replace(_resolve_range(start, end), is_ambiguous=True)
 
 
 def _parse_adjacent_times(cursor: Cursor) -> TimeRange | None:
@@ -140,15 +147,14 @@ def _convert_digits(text: str) -> int | None:
 def _resolve_range(start: ClockTime, end: ClockTime) -> TimeRange:
     """Choose the shortest range that fits: 7-9AM starts at 07:00, and so does 7-6PM."""
     starts = start.candidates if end.has_meridiem else start.candidates[:1]
-    start_minute, end_minute = min(
-        product(starts, end.candidates), key=lambda pair: measure_duration(*pair)
-    )
-    is_end_open = len(end.candidates) > 1
-    is_start_open = len(start.candidates) > 1 and start_minute < _EARLIEST_IMPLIED_MORNING
-    # "8AM-10" has lost the word that tells a 2-hour range from a 14-hour one.
-    is_end_lost = start.has_meridiem and end_minute <= _NOON
-    return TimeRange(
-        start_minute % MINUTES_PER_DAY,
-        end_minute or MINUTES_PER_DAY,
-        is_ambiguous=is_end_open and (is_start_open or is_end_lost),
-    )
+    # After 18:00, a sign would not write 8:00 for 20:00.
+    ends = end.candidates[:1] if start.is_24_hour and starts[0] > _NOON else end.candidates
+    start_minute, end_minute = min(product(starts, ends), key=lambda pair: measure_duration(*pair))
+    if len(ends) == 1 or start.is_24_hour:
+        is_ambiguous = False
+    elif start.has_meridiem:
+        # "8AM-10" has lost the word that tells a 2-hour range from a 14-hour one.
+        is_ambiguous = (start_minute < _NOON) == (end_minute <= _NOON)
+    else:
+        is_ambiguous = start_minute < _EARLIEST_IMPLIED_MORNING or end_minute != ends[0]
+    return TimeRange(start_minute % MINUTES_PER_DAY, end_minute or MINUTES_PER_DAY, is_ambiguous)

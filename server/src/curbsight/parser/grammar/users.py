@@ -2,12 +2,21 @@
 
 from dataclasses import dataclass
 
-from curbsight.parser.clauses import Clause, Condition, Exemption, Heading, PermitExemption, Zone
+from curbsight.parser.clauses import (
+    Clause,
+    Condition,
+    Exemption,
+    Heading,
+    PermitExemption,
+    Remark,
+    Zone,
+)
 from curbsight.parser.grammar.conditions import parse_condition
-from curbsight.parser.grammar.cursor import Cursor, format_tokens
+from curbsight.parser.grammar.cursor import Cursor
+from curbsight.parser.grammar.dates import parse_days_of_month
 from curbsight.parser.grammar.free_text import MAX_FREE_TEXT_LENGTH, is_at_quantity
 from curbsight.parser.grammar.zones import parse_zones
-from curbsight.parser.tokens import Token
+from curbsight.parser.tokens import Token, format_tokens
 from curbsight.parser.vocabulary import TokenKind
 
 _LOADING_KINDS = (TokenKind.LOADING, TokenKind.LOADING_USER)
@@ -40,8 +49,11 @@ def parse_exemption(cursor: Cursor) -> list[Clause] | None:
         return [Exemption(f"Except {condition.text.lower()}")]
     group = _parse_group(cursor)
     # Unknown words alone may be misread days, which must not pass for an exemption.
-    is_understood = group.has_kind(
-        *_CLASS_KINDS, TokenKind.PERMIT, TokenKind.ZONE, TokenKind.FILLER
+    # Nor must the ON of "EXCEPT ON DEC 25".
+    is_understood = group.has_kind(*_CLASS_KINDS, TokenKind.PERMIT, TokenKind.ZONE) or (
+        group.has_kind(TokenKind.FILLER)
+        and not cursor.can_parse(parse_days_of_month)
+        and not is_at_quantity(cursor)
     )
     if not is_understood or not (cursor.accept_kind(TokenKind.EXCEPTED) or has_except):
         return None
@@ -50,6 +62,17 @@ def parse_exemption(cursor: Cursor) -> list[Clause] | None:
         return [PermitExemption(), *group.zones]
     text = f"Except {format_tokens(group.tokens)}"
     return [Exemption(text, is_for_loading=group.has_kind(*_LOADING_KINDS))]
+
+
+def parse_denied_exemption(cursor: Cursor) -> Remark | None:
+    """denied_exemption = "INCLUDING" group | group "NOT" ("VALID" | EXCEPTED)"""
+    start_index = cursor.index
+    is_included = cursor.accept_text("INCLUDING")
+    if not _parse_group(cursor).has_kind(TokenKind.PERMIT, *_CLASS_KINDS):
+        return None
+    if is_included or (cursor.accept_text("NOT") and cursor.accept_text("VALID", "EXCEPTED")):
+        return Remark(cursor.get_tokens_since(start_index))
+    return None
 
 
 def parse_reservation(cursor: Cursor) -> list[Clause] | None:
@@ -62,20 +85,22 @@ def parse_reservation(cursor: Cursor) -> list[Clause] | None:
     has_space = cursor.accept_run(*_SPACE_KINDS) or group.has_kind(TokenKind.ZONE)
     has_only = cursor.accept_kind(TokenKind.ONLY)
     if group.has_kind(TokenKind.PERMIT) and group.is_permit_holders:
+        if _has_alternative_limit(cursor):
+            return [PermitExemption(), *group.zones]
         if has_only or has_reserved or (has_space and not group.zones):
             return [Heading.PERMIT_ONLY, *group.zones]
-        return [PermitExemption(is_explicit=group.has_kind(TokenKind.OR)), *group.zones]
+        return [PermitExemption(is_explicit=group.tokens[0].kind is TokenKind.OR), *group.zones]
     is_exclusive = follows_heading or has_reserved or has_space or has_only
     if group.has_kind(TokenKind.LOADING) or (group.has_kind(*_LOADING_KINDS) and is_exclusive):
         return [Heading.LOADING]
     if has_reserved or (group.has_kind(TokenKind.USER_CLASS) and is_exclusive):
         return [Heading.RESERVED]
-    if not has_only:
-        return None
-    is_about_parking = has_space or any(
-        token.text in ("VEHICLE", "PLATE") for token in group.tokens
+    names_vehicles = any(token.text in ("VEHICLE", "PLATE") for token in group.tokens)
+    if has_only and (has_space or names_vehicles):
+        return [Heading.RESERVED]
+    return (
+        [Heading.RESERVED_FOR_UNKNOWN] if has_only or (follows_heading and names_vehicles) else None
     )
-    return [Heading.RESERVED if is_about_parking else Heading.RESERVED_FOR_UNKNOWN]
 
 
 def parse_vehicle_ban(cursor: Cursor) -> list[Clause] | None:
@@ -83,11 +108,23 @@ def parse_vehicle_ban(cursor: Cursor) -> list[Clause] | None:
     if not cursor.accept_text("NO"):
         return None
     group = _parse_group(cursor)
-    if not group.has_kind(*_CLASS_KINDS) or not cursor.accept_kind(TokenKind.PARKING):
+    users = [token for token in group.tokens if token.text != "VEHICLE"]
+    excludes_cars = all(user.kind in _CLASS_KINDS and user.text != "PASSENGER" for user in users)
+    if not users or not excludes_cars or not cursor.accept_kind(TokenKind.PARKING):
         return None
     if cursor.has_kind(TokenKind.ONLY, *_SPACE_KINDS, *_CLASS_KINDS):
         return None
     return [Heading.NO_PARKING, Condition(f"For {format_tokens(group.tokens)} parking")]
+
+
+def _has_alternative_limit(cursor: Cursor) -> bool:
+    """Detect a shared bay, which continues with "OR 2 HOURS" for drivers without a permit."""
+    kinds = [token.kind for token in cursor.tokens]
+    return any(
+        kinds[index : index + 3] == [TokenKind.OR, TokenKind.NUMBER, unit]
+        for index in range(cursor.index - 1, len(kinds))
+        for unit in (TokenKind.HOUR, TokenKind.MINUTE)
+    )
 
 
 def _parse_group(cursor: Cursor) -> _UserGroup:

@@ -1,9 +1,9 @@
 """Permit zone names: ZONE 14, AREA B2, DISTRICT NO. 34, AREA F OR N, PERMIT S."""
 
 from curbsight.parser.clauses import Zone
-from curbsight.parser.grammar.cursor import Cursor, format_tokens
+from curbsight.parser.grammar.cursor import Cursor
 from curbsight.parser.grammar.free_text import is_at_quantity
-from curbsight.parser.tokens import Token
+from curbsight.parser.tokens import Token, format_tokens
 from curbsight.parser.vocabulary import TokenKind
 
 # A longer unknown word is more likely other text than a zone's name.
@@ -13,6 +13,7 @@ _NEIGHBORHOOD_KINDS = {
     TokenKind.UNKNOWN,
     TokenKind.FILLER,
     TokenKind.AND,
+    TokenKind.BOUNDARY,
     TokenKind.SPACE,
     TokenKind.ZONE,
 }

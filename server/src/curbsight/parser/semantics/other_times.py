@@ -11,10 +11,10 @@ from curbsight.signs.rule import Side
 
 
 def find_other_times(
-    side: Side, sign: Sign, pole: Sequence[Sign]
+    side: Side, sign: Sign, pole_signs: Sequence[Sign]
 ) -> dict[Side, tuple[Window, ...]]:
     """OTHER TIMES refers to the rest of its own sign, or to the pole if it fills the sign."""
-    signs = [sign] if len(sign.regulations) > 1 else pole
+    signs = [sign] if len(sign.regulations) > 1 else pole_signs
     regulations = [regulation for other_sign in signs for regulation in other_sign.regulations]
     if side is not Side.BOTH:
         return {side: _find_uncovered_windows(side, regulations)}

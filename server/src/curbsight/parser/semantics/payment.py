@@ -18,8 +18,8 @@ def apply_payment_instructions(signs: Sequence[Sign]) -> list[Sign]:
     has_meter = any(regulation.kind is RuleKind.METER for regulation in regulations)
     if not has_meter and not any(regulation.max_minutes for regulation in regulations):
         return list(signs)
-    has_unclaimed_plate = len(other_signs) < len(signs) and not has_meter
-    return [_add_payment(sign, has_unclaimed_plate) for sign in other_signs]
+    has_plate_without_meter = len(other_signs) < len(signs) and not has_meter
+    return [_add_payment(sign, has_plate_without_meter) for sign in other_signs]
 
 
 def _is_payment_plate(sign: Sign) -> bool:

@@ -24,7 +24,12 @@ def share_permit_exemptions(signs: Sequence[Sign]) -> list[Sign]:
         if _is_pair(ban, limit)
     }
     return [
-        replace(sign, regulations=tuple(exempted_bans.get(item, item) for item in sign.regulations))
+        replace(
+            sign,
+            regulations=tuple(
+                exempted_bans.get(regulation, regulation) for regulation in sign.regulations
+            ),
+        )
         for sign in signs
     ]
 

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from curbsight.parser.clauses import (
+    ANY_TIME,
     Arrow,
     Condition,
     Exemption,
@@ -14,7 +15,10 @@ from curbsight.parser.clauses import (
 )
 from curbsight.parser.semantics.regulation import BANS, PLAIN_BANS, Regulation
 from curbsight.parser.semantics.sign import Sign, parse_sign
+from curbsight.parser.vocabulary import USER_KINDS, TokenKind
 from curbsight.signs.panel import Box, Panel
+
+_OTHER_SUBJECT_KINDS = (TokenKind.REMARK, TokenKind.FILLER, TokenKind.UNKNOWN, *USER_KINDS)
 
 
 def assemble_signs(panels: Sequence[Panel]) -> list[Sign]:
@@ -47,6 +51,9 @@ def _continues_sign(lower: Sign, upper: Sign) -> bool:
         return False
     if above.has_type(Arrow) and below.has_type(Arrow):
         return False
+    # Hours or a condition after other words belong to those words: SCHOOL ZONE 7AM-4PM.
+    if below.has_type(ScheduleClause | Condition) and lower.tokens[0].kind in _OTHER_SUBJECT_KINDS:
+        return False
     return _is_header(above, below) or (above.kind is not None and _is_plate(below, above))
 
 
@@ -74,7 +81,8 @@ def _is_plate(below: Regulation, above: Regulation) -> bool:
         return (is_reason or names_same_users) and not below.schedule
     if below.schedule:
         # A second set of hours belongs to another sign, whose heading was missed.
-        is_repeated = set(map(type, below.schedule)) & set(map(type, above.schedule))
+        shared_types = set(map(type, below.schedule)) & set(map(type, above.schedule))
+        is_repeated = bool(shared_types) or above.has_clause(ANY_TIME)
         return not is_repeated and not (above.is_prohibition and below.has_clause(Marker.PARKING))
     # An arrow beside other words points the way to something else.
     is_arrow_plate = set(map(type, below.clauses)) == {Arrow}

@@ -17,7 +17,7 @@ from curbsight.parser.clauses import (
     TimeLimit,
     Unexplained,
 )
-from curbsight.parser.vocabulary import TokenKind
+from curbsight.parser.vocabulary import USER_KINDS, TokenKind
 from curbsight.signs.rule import RuleKind, Side
 
 ClauseType = TypeVar("ClauseType")
@@ -62,10 +62,18 @@ class Regulation:
         return [clause for clause in self.clauses if isinstance(clause, ScheduleClause)]
 
     @property
-    def outline(self) -> list[Clause]:
+    def main_clauses(self) -> list[Clause]:
         """The headings, schedule and conditions, in reading order."""
-        outline_types = HeadingClause | ScheduleClause | Condition
-        return [clause for clause in self.clauses if isinstance(clause, outline_types)]
+        main_types = HeadingClause | ScheduleClause | Condition
+        return [clause for clause in self.clauses if isinstance(clause, main_types)]
+
+    @property
+    def body(self) -> "Regulation":
+        """The part above the end of the schedule, without the footer."""
+        indexes = [
+            index for index, clause in enumerate(self.clauses) if isinstance(clause, ScheduleClause)
+        ]
+        return Regulation(self.clauses[: indexes[-1]]) if indexes else self
 
     @property
     def side(self) -> Side:
@@ -88,7 +96,7 @@ class Regulation:
         return [
             token.spelling
             for token in tokens
-            if token.kind in (TokenKind.USER_CLASS, TokenKind.LOADING_USER)
+            if token.kind in USER_KINDS
             or (token.kind is TokenKind.UNKNOWN and len(token.text) >= _MIN_UNKNOWN_WORD_LENGTH)
         ]
 

@@ -5,7 +5,7 @@ from dataclasses import asdict, replace
 
 from curbsight.parser.clauses import Condition, Days, Exemption, Zone
 from curbsight.parser.semantics.other_times import find_other_times
-from curbsight.parser.semantics.regulation import Regulation
+from curbsight.parser.semantics.regulation import PLAIN_BANS, Regulation
 from curbsight.parser.semantics.schedule import build_windows
 from curbsight.parser.semantics.sign import Sign
 from curbsight.signs.rule import ALL_DAYS, Rule, RuleKind
@@ -19,7 +19,7 @@ def build_rules(signs: Sequence[Sign]) -> Iterator[Rule]:
 
 
 def _build_regulation_rules(
-    regulation: Regulation, sign: Sign, pole: Sequence[Sign]
+    regulation: Regulation, sign: Sign, pole_signs: Sequence[Sign]
 ) -> Iterator[Rule]:
     if regulation.kind is None:
         return
@@ -38,7 +38,7 @@ def _build_regulation_rules(
         yield rule
         rule = replace(rule, condition=None)
     if regulation.applies_at_other_times:
-        windows_by_side = find_other_times(rule.side, sign, pole)
+        windows_by_side = find_other_times(rule.side, sign, pole_signs)
     else:
         windows_by_side = {rule.side: build_windows(regulation)}
     for side, windows in windows_by_side.items():
@@ -67,8 +67,6 @@ def _list_exceptions(regulation: Regulation) -> Iterator[str]:
 
 def _applies_without_condition(regulation: Regulation) -> bool:
     """A condition narrows daily hours. Named days and dates are taken to apply regardless."""
-    is_additional = any(clause.is_additional for clause in regulation.get_clauses(Condition))
-    return bool(regulation.schedule) and (
-        is_additional
-        or any(window.days != ALL_DAYS or window.start_date for window in build_windows(regulation))
-    )
+    if any(clause.is_additional for clause in regulation.get_clauses(Condition)):
+        return bool(regulation.schedule) or not set(regulation.headings) <= set(PLAIN_BANS)
+    return any(window.days != ALL_DAYS or window.start_date for window in build_windows(regulation))

@@ -11,9 +11,11 @@ from curbsight.parser.clauses import (
     Heading,
     HeadingClause,
     Marker,
+    Remark,
     ScheduleClause,
     TimeLimit,
     TimeRange,
+    Unexplained,
 )
 from curbsight.parser.semantics.regulation import BANS, PLAIN_BANS, Regulation
 from curbsight.signs.rule import RuleKind
@@ -38,48 +40,69 @@ def _is_exception_to(clause: Clause, ban: Regulation) -> bool:
     return ends_with_except and isinstance(clause, TimeLimit)
 
 
-def _starts_regulation(clause: Clause, current: Regulation, rest: Sequence[Clause]) -> bool:
+def _starts_regulation(
+    clause: Clause, current: Regulation, later_clauses: Sequence[Clause]
+) -> bool:
     if current.kind is None:
-        return _ends_foreign_text(clause, current)
+        return _ends_unrelated_text(clause, current)
     match clause:
         case Marker.OTHER_SIGN:
             return True
         case Marker.OTHER_TIMES:
             return bool(current.schedule)
+        case Marker.TOW_AWAY:
+            return _starts_tow_away(current, later_clauses)
         case Condition():
-            return current.has_type(TimeRange) and TimeRange in _list_next_timing_types(rest)
+            return current.has_type(TimeRange) and TimeRange in _list_next_timing_types(
+                later_clauses
+            )
         case Heading() | TimeLimit():
             return (
                 _contradicts_regulation(clause, current)
-                or _follows_final_arrow(clause, current, rest)
-                or (_has_own_schedule(current, rest) and not _is_footer(clause, rest))
+                or _follows_final_arrow(clause, current, later_clauses)
+                or (
+                    _has_own_schedule(current, later_clauses)
+                    and not _is_footer(clause, later_clauses)
+                )
             )
-    return isinstance(clause, ScheduleClause) and _starts_leading_schedule(clause, current, rest)
+    return isinstance(clause, ScheduleClause) and _starts_leading_schedule(
+        clause, current, later_clauses
+    )
 
 
-def _ends_foreign_text(clause: Clause, current: Regulation) -> bool:
+def _ends_unrelated_text(clause: Clause, current: Regulation) -> bool:
     """Detect a heading after a traffic sign, or after a sign whose own heading was missed."""
     if current.has_clause(Marker.OTHER_SIGN):
         return _is_heading(clause) and clause is not Heading.RESERVED_FOR_UNKNOWN
+    if current.has_type(Arrow) and current.has_type(Remark | Unexplained):
+        return _is_heading(clause)
     has_parking_hours = current.has_clause(Marker.PARKING) and bool(current.schedule)
     return clause in PLAIN_BANS and (has_parking_hours or current.exempts_permits)
 
 
+def _starts_tow_away(current: Regulation, later_clauses: Sequence[Clause]) -> bool:
+    """Detect TOW-AWAY as a heading. Within a ban it is a footer, even above the hours."""
+    own_types = _list_timing_types(takewhile(lambda clause: not _is_heading(clause), later_clauses))
+    if Condition in own_types:
+        return bool(current.schedule) or not current.is_total_ban
+    return TimeRange in own_types and not current.is_prohibition
+
+
 def _starts_leading_schedule(
-    clause: ScheduleClause, current: Regulation, rest: Sequence[Clause]
+    clause: ScheduleClause, current: Regulation, later_clauses: Sequence[Clause]
 ) -> bool:
     """Detect the second schedule on a sign that prints each one above its heading."""
     return (
         bool(current.headings)
-        and type(current.outline[0]) is type(clause)
-        and _is_heading(current.outline[-1])
-        and any(map(_is_heading, rest))
+        and type(current.main_clauses[0]) is type(clause)
+        and _is_heading(current.main_clauses[-1])
+        and any(map(_is_heading, later_clauses))
     )
 
 
 def _contradicts_regulation(heading: HeadingClause, current: Regulation) -> bool:
     """Return whether no sign would print `heading` as a part of `current`."""
-    if current.headings and isinstance(current.outline[-1], Condition):
+    if current.headings and isinstance(current.main_clauses[-1], Condition):
         return True
     match heading:
         case Heading.NO_PARKING | Heading.NO_STOPPING:
@@ -100,28 +123,30 @@ def _contradicts_regulation(heading: HeadingClause, current: Regulation) -> bool
 
 
 def _follows_final_arrow(
-    heading: HeadingClause, current: Regulation, rest: Sequence[Clause]
+    heading: HeadingClause, current: Regulation, later_clauses: Sequence[Clause]
 ) -> bool:
     """Detect the second sign in a panel, where the first one ends with an arrow."""
     if not current.has_type(Arrow):
         return False
     # An arrow directly after the heading is the other half of "← CLEARWAY →".
-    has_own_arrow = any(isinstance(clause, Arrow) for clause in rest[1:])
-    return has_own_arrow or (heading in PLAIN_BANS and any(map(_is_timing, rest)))
+    has_own_arrow = any(isinstance(clause, Arrow) for clause in later_clauses[1:])
+    return has_own_arrow or (heading in PLAIN_BANS and any(map(_is_timing, later_clauses)))
 
 
-def _has_own_schedule(current: Regulation, rest: Sequence[Clause]) -> bool:
+def _has_own_schedule(current: Regulation, later_clauses: Sequence[Clause]) -> bool:
     """Return whether the next schedule is a new one, and not the remainder of the current one."""
     from_heading = dropwhile(lambda clause: not _is_heading(clause), current.clauses)
     current_types = _list_timing_types(from_heading if current.headings else current.clauses)
-    next_types = _list_next_timing_types(rest)
+    next_types = _list_next_timing_types(later_clauses)
     if not current_types or not next_types:
         return False
+    if current.has_clause(ANY_TIME):
+        return True
     return bool(current_types & next_types or (current_types | next_types) & {Marker, Condition})
 
 
-def _list_next_timing_types(rest: Sequence[Clause]) -> set[type]:
-    from_timing = dropwhile(lambda clause: not _is_timing(clause), rest)
+def _list_next_timing_types(later_clauses: Sequence[Clause]) -> set[type]:
+    from_timing = dropwhile(lambda clause: not _is_timing(clause), later_clauses)
     return _list_timing_types(takewhile(lambda clause: not _is_heading(clause), from_timing))
 
 
@@ -133,9 +158,9 @@ def _is_heading(clause: Clause) -> bool:
     return isinstance(clause, HeadingClause)
 
 
-def _is_footer(heading: HeadingClause, rest: Sequence[Clause]) -> bool:
+def _is_footer(heading: HeadingClause, later_clauses: Sequence[Clause]) -> bool:
     """Return whether `heading` ends the current regulation, and a later one starts the next."""
-    upcoming = Regulation(tuple(takewhile(lambda clause: not _is_timing(clause), rest)))
+    upcoming = Regulation(tuple(takewhile(lambda clause: not _is_timing(clause), later_clauses)))
     if isinstance(heading, TimeLimit):
         needs_no_limit = upcoming.has_clause(*BANS) or upcoming.has_type(TimeLimit)
         return heading.is_qualifier and needs_no_limit

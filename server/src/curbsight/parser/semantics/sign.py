@@ -28,7 +28,7 @@ class Sign:
 
     @cached_property
     def rule_tokens(self) -> set[Token]:
-        """The tokens on which the rules rest."""
+        """The tokens from which the rules are derived."""
         remarks = [clause.tokens for clause in self.clauses if isinstance(clause, Remark)]
         return set(self.tokens).difference(self.unexplained_tokens, *remarks)
 

@@ -4,10 +4,12 @@ import re
 import unicodedata
 from collections.abc import Callable
 
-_PUNCTUATION = str.maketrans("–—−~_⁄+", "-----/&", "'’")  # noqa: RUF001
-_LETTERS_TO_DIGITS = str.maketrans(
-    {"O": "0", "I": "1", "L": "1", "Z": "2", "S": "5", "G": "6", "B": "8", "H": "11"}
+_DASHES = "\N{HYPHEN}\N{FIGURE DASH}\N{EN DASH}\N{EM DASH}\N{MINUS SIGN}~_"
+_PUNCTUATION = str.maketrans(
+    {**dict.fromkeys(_DASHES, "-"), "\N{FRACTION SLASH}": "/", "+": "&", "'": "", "’": ""}
 )
+# G, S and Z each resemble several digits, so they are left unread.
+_LETTERS_TO_DIGITS = str.maketrans({"O": "0", "I": "1", "L": "1", "B": "8", "H": "11"})
 
 _FRACTION_START_PATTERN = re.compile("(?=[¼½¾])")
 _RUN_PATTERN = re.compile(r"(?:[A-Z0-9]|(?<=[0-9])[:.](?=[0-9]))+|[-/&,#$]")
@@ -17,7 +19,7 @@ def _restore_digits(match: re.Match[str]) -> str:
     return match[0].translate(_LETTERS_TO_DIGITS)
 
 
-_QUANTITY = r"((?<![A-Z])|(?<=TO))([0-9OILZSGB]{1,2}(:[0-9O]{2})?|H)"
+_QUANTITY = r"((?<![A-Z])|(?<=TO))([0-9OIB]{1,2}(:[0-9O]{2})?|H)"
 _UNIT = r" ?(HOUR|MINUTE|(AM|PM|HRS?|MINS?)(TO|[^A-Z]|$))"
 # Repairs to numbers, which the vocabulary cannot correct. They apply in this order.
 _REPAIRS: tuple[tuple[str, str | Callable[[re.Match[str]], str]], ...] = (
@@ -29,7 +31,7 @@ _REPAIRS: tuple[tuple[str, str | Callable[[re.Match[str]], str]], ...] = (
     (r"(?<=[0-9]) ?([AP]) M\b(?! ?- ?[A-Z])", r"\1M"),
     # A small TO joins the next hour as 0 or 10: "8AM 102PM".
     (r"(?<=[AP]M) ?[I1T]?[O0](?=1?[0-9](:[0-9]{2})? ?([AP]M|NOON|MID))", " TO "),
-    # Before a unit, any lookalike is a digit: BAM is 8AM, and HAM is 11AM.
+    # Before a unit, a lookalike needs no digit beside it: BAM is 8AM, and HAM is 11AM.
     (f"{_QUANTITY}(?={_UNIT})", _restore_digits),
 )
 

@@ -16,7 +16,7 @@ _SHORT_WORD_LENGTHS = range(2, 6)
 
 
 def _list_words(*kinds: TokenKind) -> list[str]:
-    return [phrase for kind in kinds for phrase in PHRASES_BY_KIND[kind]]
+    return [phrase for kind in kinds for phrase in PHRASES_BY_KIND[kind] if " " not in phrase]
 
 
 _WEEKDAYS = _list_words(TokenKind.WEEKDAY)
@@ -63,4 +63,9 @@ def _list_spellings(previous_word: str | None, next_word: str | None) -> list[st
     """Return every spelling that can follow `previous_word` or precede `next_word`."""
     expected_words = {second for first, second in _WORD_PAIRS if first == previous_word}
     expected_words |= {first for first, second in _WORD_PAIRS if second == next_word}
-    return [spelling for spelling, word in CANONICAL_WORDS.items() if word in expected_words]
+    # EXCEPT inverts the days after it, and its spelling EX is close to too many words.
+    return [
+        spelling
+        for spelling, word in CANONICAL_WORDS.items()
+        if word in expected_words and spelling != "EX"
+    ]

@@ -1,13 +1,12 @@
-"""Checks of a regulation's meaning. Each returns True if it finds a serious reason for doubt."""
+"""Checks for a misread schedule. Each returns True if it finds a serious doubt."""
 
-from itertools import dropwhile, permutations, takewhile
+from itertools import dropwhile, pairwise, permutations
 
 from curbsight.parser.clauses import (
     ANY_TIME,
     Days,
-    Heading,
     Marker,
-    PermitExemption,
+    Remark,
     TimeLimit,
     TimeRange,
     Unexplained,
@@ -21,33 +20,6 @@ from curbsight.signs.rule import MINUTES_PER_HOUR, RuleKind
 # A longer window most likely has AM and PM confused.
 _MAX_WINDOW_MINUTES = 20 * MINUTES_PER_HOUR
 _MAX_CLEANING_MINUTES = 12 * MINUTES_PER_HOUR
-
-
-def _has_unknown_qualifier(regulation: Regulation) -> bool:
-    """Unknown words may reserve a space. One alone, below the schedule, is usually a sticker."""
-    if regulation.is_prohibition or not regulation.unknown_words:
-        return False
-    if len(regulation.unknown_words) > 1 or not regulation.schedule:
-        return True
-    return bool(_get_body(regulation).unknown_words)
-
-
-def _has_unknown_users(regulation: Regulation) -> bool:
-    return regulation.prohibitions == {Heading.RESERVED_FOR_UNKNOWN}
-
-
-def _has_unclear_permit(regulation: Regulation) -> bool:
-    """A limit beside a permit that may be exempt or required."""
-    is_unclear = regulation.has_type(PermitExemption) and not regulation.exempts_permits
-    return is_unclear and regulation.max_minutes is not None
-
-
-def _has_unclear_exception(regulation: Regulation) -> bool:
-    """Hours after EXCEPT or EXCEPT SUNDAY may be those of the ban, or those of the exception."""
-    match regulation.schedule:
-        case [Days(is_excluded=True), TimeRange(), *_] if regulation.is_total_ban:
-            return True
-    return regulation.has_clause(Marker.EXCEPT) and not regulation.applies_at_other_times
 
 
 def _has_uneven_rows(regulation: Regulation) -> bool:
@@ -69,14 +41,26 @@ def _has_overlapping_hours(regulation: Regulation) -> bool:
 
 
 def _has_garbled_row(regulation: Regulation) -> bool:
-    """A spare number inside the schedule is what remains of a row."""
+    """PARKING or an unexplained token inside the schedule is what remains of a line."""
     if not regulation.schedule:
         return False
-    body = dropwhile(
-        lambda clause: clause is not regulation.schedule[0], _get_body(regulation).clauses
+    first_clause = regulation.schedule[0]
+    body = list(dropwhile(lambda clause: clause is not first_clause, regulation.body.clauses))
+    return Marker.PARKING in body or any(
+        clause.token.kind is TokenKind.NUMBER
+        or (clause.token.kind is TokenKind.UNKNOWN and len(clause.token.text) > 1)
+        for clause in body
+        if isinstance(clause, Unexplained)
     )
+
+
+def _has_schedule_after_notice(regulation: Regulation) -> bool:
+    """The days of "NO PERMIT REQUIRED SUNDAY" are those of the notice, and not of the rule."""
     return any(
-        isinstance(clause, Unexplained) and clause.token.kind is TokenKind.NUMBER for clause in body
+        isinstance(first, Remark)
+        and first.tokens[0].kind is TokenKind.REMARK
+        and isinstance(second, TimeRange | Days)
+        for first, second in pairwise(regulation.clauses)
     )
 
 
@@ -100,9 +84,9 @@ def _has_lost_heading(regulation: Regulation) -> bool:
     )
 
 
-def _has_ambiguous_number(regulation: Regulation) -> bool:
+def _has_ambiguous_clause(regulation: Regulation) -> bool:
     return any(
-        isinstance(clause, TimeRange | TimeLimit) and clause.is_ambiguous
+        isinstance(clause, TimeRange | TimeLimit | Days) and clause.is_ambiguous
         for clause in regulation.clauses
     )
 
@@ -116,25 +100,14 @@ def _has_implausible_hours(regulation: Regulation) -> bool:
     )
 
 
-def _get_body(regulation: Regulation) -> Regulation:
-    """Return the part above the last clause of the schedule, which must not be empty."""
-    last_clause = regulation.schedule[-1]
-    return Regulation(
-        tuple(takewhile(lambda clause: clause is not last_clause, regulation.clauses))
-    )
-
-
-REGULATION_CHECKS = (
-    _has_unknown_qualifier,
-    _has_unknown_users,
-    _has_unclear_permit,
-    _has_unclear_exception,
+SCHEDULE_CHECKS = (
     _has_uneven_rows,
     _has_overlapping_hours,
     _has_garbled_row,
+    _has_schedule_after_notice,
     _has_incomplete_cleaning,
     _has_holidays_alone,
     _has_lost_heading,
-    _has_ambiguous_number,
+    _has_ambiguous_clause,
     _has_implausible_hours,
 )
