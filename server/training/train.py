@@ -2,6 +2,7 @@
 
 import argparse
 import logging
+from functools import partial
 from random import Random
 
 import cv2
@@ -11,14 +12,15 @@ from training.models.classifier import train_classifier
 from training.models.locator import train_locator
 
 SEED = 1
-TRAINERS = {"locator": train_locator, "classifier": train_classifier}
+TRAINERS = {
+    "locator": partial(train_locator, scene_count=18_000, epoch_count=6),
+    "classifier": partial(train_classifier, scene_count=14_000, epoch_count=7),
+}
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description="Train a symbol model on rendered scenes.")
     parser.add_argument("model", choices=TRAINERS)
-    parser.add_argument("--scene-count", type=int, required=True)
-    parser.add_argument("--epoch-count", type=int, required=True)
     arguments = parser.parse_args()
 
     logging.basicConfig(format="%(asctime)s %(message)s")
@@ -30,7 +32,7 @@ def main() -> None:
     torch.manual_seed(SEED)
     # Each model gets its own scenes, so the classifier sees the locator's errors on unseen data.
     random = Random(f"{arguments.model}-{SEED}")
-    TRAINERS[arguments.model](arguments.scene_count, arguments.epoch_count, random)
+    TRAINERS[arguments.model](random=random)
 
 
 if __name__ == "__main__":

@@ -18,11 +18,12 @@ ARROW_SCENE = Layer(
 )
 
 
-def test_sampled_pole_depends_only_on_its_seed():
-    first, repeated, other = (sample_pole(Random(seed)).image for seed in (1, 1, 2))
+def test_sampled_pole_is_the_same_for_the_same_seed():
+    assert sample_pole(Random(1)).image == sample_pole(Random(1)).image
 
-    assert first == repeated
-    assert first != other
+
+def test_sampled_pole_differs_between_seeds():
+    assert sample_pole(Random(1)).image != sample_pole(Random(2)).image
 
 
 def test_distances_at_the_peak_give_the_symbol_bounds():

@@ -15,6 +15,11 @@ from training.rendering.text import render_text
 ARROW_SHAPE = ArrowShape(length=120, head_width=30)
 
 
+@pytest.fixture(scope="module")
+def photo():
+    return render_pole([["NO PARKING"]]).reduce(4)
+
+
 def get_annotated_bounds(layer):
     (annotation,) = layer.annotations
     return astuple(annotation.bounds)
@@ -61,10 +66,10 @@ def test_annotation_follows_its_pixels_through_a_warp():
 
 
 @pytest.mark.parametrize("degrade_photo", DEGRADATIONS)
-def test_degradation_depends_only_on_its_seed(degrade_photo):
-    photo = render_pole([["NO PARKING"]]).reduce(4)
+def test_degradation_is_the_same_for_the_same_seed(photo, degrade_photo):
+    assert degrade_photo(photo, Random(1)) == degrade_photo(photo, Random(1))
 
-    first, repeated, other = (degrade_photo(photo, Random(seed)) for seed in (1, 1, 2))
 
-    assert first == repeated
-    assert first != other
+@pytest.mark.parametrize("degrade_photo", DEGRADATIONS)
+def test_degradation_differs_between_seeds(photo, degrade_photo):
+    assert degrade_photo(photo, Random(1)) != degrade_photo(photo, Random(2))

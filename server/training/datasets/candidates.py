@@ -11,19 +11,29 @@ from PIL import Image
 
 from curbsight.signs.panel import SymbolKind
 from curbsight.vision.geometry import Rectangle
+from training.rendering.arrows import HORIZONTAL_ARROWS
 from training.rendering.colors import YELLOW, sample_color
-from training.rendering.layer import AnnotationKind, Layer, RegionKind, fit_layer
+from training.rendering.layer import DISTRACTOR, AnnotationKind, Layer, RegionKind, fit_layer
 from training.rendering.pictograms import render_rectangle
-from training.synthesis.wear import sample_bolt, sample_sticker
+from training.synthesis.obstructions import sample_bolt, sample_sticker
 
-HORIZONTAL_ARROWS = (SymbolKind.LEFT_ARROW, SymbolKind.RIGHT_ARROW, SymbolKind.DOUBLE_ARROW)
-OTHER_KINDS = tuple(kind for kind in (*SymbolKind, None) if kind not in HORIZONTAL_ARROWS)
-# Smaller symbols are illegible, and would teach the classifier to accept any blob. In pixels.
+OTHER_KINDS = tuple(kind for kind in SymbolKind if kind not in HORIZONTAL_ARROWS)
+# In pixels. Smaller symbols are illegible, and training on them causes false positives.
 MIN_ARROW_AREA = 330
 MIN_PICTOGRAM_AREA = 700
 # Pictograms are rarer than arrows, so each yields several candidates.
 CANDIDATES_PER_PICTOGRAM = 2
 BLOBS_PER_SCENE = 2
+# A blob differs by this many gray levels from the mean of a window of this many pixels.
+BLOB_CONTRAST = 10
+BLOB_WINDOW_SIZE = 31
+MIN_BLOB_WIDTH = 12
+MAX_BLOB_HEIGHT_RATIO = 2.5
+# The sampling weight of a blob in the background. Lying on a plate adds 1.
+BACKGROUND_BLOB_WEIGHT = 0.2
+# The height of a thin arrow is about this many pixels plus this fraction of its length.
+THIN_ARROW_BASE_HEIGHT = 8
+THIN_ARROW_HEIGHT_RATIO = 0.125
 # The standard deviation of each edge of a candidate, as a fraction of the symbol's size.
 EDGE_JITTER = 0.07
 
@@ -32,7 +42,7 @@ def simulate_candidates(scene: Layer, random: Random) -> Iterator[tuple[MatLike,
     """Yield each candidate with the image to crop it from."""
     image = np.asarray(scene.image)
     arrows = _get_legible_bounds(scene, HORIZONTAL_ARROWS, MIN_ARROW_AREA)
-    pictograms = _get_legible_bounds(scene, OTHER_KINDS, MIN_PICTOGRAM_AREA)
+    pictograms = _get_legible_bounds(scene, [*OTHER_KINDS, DISTRACTOR], MIN_PICTOGRAM_AREA)
     for bounds in arrows + pictograms * CANDIDATES_PER_PICTOGRAM + _sample_blobs(scene, random):
         yield image, _jitter_rectangle(bounds, random)
     # Double arrows count twice, so that a hidden end is not presumed to be a tail.
@@ -44,7 +54,11 @@ def simulate_candidates(scene: Layer, random: Random) -> Iterator[tuple[MatLike,
 def _get_legible_bounds(
     scene: Layer, kinds: Iterable[AnnotationKind], min_area: int
 ) -> list[Rectangle]:
-    return [item.bounds for item in scene.get_annotations(*kinds) if item.bounds.area >= min_area]
+    return [
+        annotation.bounds
+        for annotation in scene.get_annotations(*kinds)
+        if annotation.bounds.area >= min_area
+    ]
 
 
 def _jitter_rectangle(bounds: Rectangle, random: Random) -> Rectangle:
@@ -59,25 +73,34 @@ def _jitter_rectangle(bounds: Rectangle, random: Random) -> Rectangle:
 
 def _sample_blobs(scene: Layer, random: Random) -> list[Rectangle]:
     """Sample connected dark or light shapes: letters, words, dashes, bolts and border segments."""
-    polarity, offset = random.choice([(cv2.THRESH_BINARY_INV, 10)] * 2 + [(cv2.THRESH_BINARY, -10)])
+    polarity, offset = random.choice(
+        [(cv2.THRESH_BINARY_INV, BLOB_CONTRAST)] * 2 + [(cv2.THRESH_BINARY, -BLOB_CONTRAST)]
+    )
     gray = np.asarray(scene.image.convert("L"))
     mask = cv2.adaptiveThreshold(
-        gray, 255, cv2.ADAPTIVE_THRESH_MEAN_C, polarity, blockSize=31, C=offset
+        gray, 255, cv2.ADAPTIVE_THRESH_MEAN_C, polarity, BLOB_WINDOW_SIZE, offset
     )
     _, _, statistics, _ = cv2.connectedComponentsWithStats(mask)
     blobs = [
-        # A thin line gets the height that an arrow of its length would have.
-        Rectangle(x, y, x + width, y + height).add_margin(0, max(0, 8 + width / 8 - height) / 2)
+        _pad_to_arrow_height(Rectangle(x, y, x + width, y + height))
         for x, y, width, height, _ in statistics.tolist()
-        if 12 <= width <= scene.image.width / 2 and height <= 2.5 * width
+        if MIN_BLOB_WIDTH <= width <= scene.image.width / 2
+        and height <= MAX_BLOB_HEIGHT_RATIO * width
     ]
     if not blobs:
         return []
     plates = [plate.bounds for plate in scene.get_annotations(RegionKind.PLATE)]
     weights = [
-        blob.width * (0.2 + sum(plate.measure_coverage(blob) for plate in plates)) for blob in blobs
+        blob.width
+        * (BACKGROUND_BLOB_WEIGHT + sum(plate.measure_coverage(blob) for plate in plates))
+        for blob in blobs
     ]
     return random.choices(blobs, weights, k=BLOBS_PER_SCENE)
+
+
+def _pad_to_arrow_height(blob: Rectangle) -> Rectangle:
+    min_height = THIN_ARROW_BASE_HEIGHT + THIN_ARROW_HEIGHT_RATIO * blob.width
+    return blob.add_margin(0, max(0, min_height - blob.height) / 2)
 
 
 def _sample_obstruction(arrow: Rectangle, random: Random) -> Image.Image:

@@ -51,7 +51,9 @@ def mine_examples(scenes: Iterable[Layer]) -> list[ClassifierExample]:
     for scene in map(_enlarge_scene, scenes):
         image = np.asarray(scene.image)
         candidates = locator.locate_symbols(image).candidates
-        examples += _crop_examples([(image, item.rectangle) for item in candidates], scene)
+        examples += _crop_examples(
+            [(image, candidate.rectangle) for candidate in candidates], scene
+        )
     return examples
 
 

@@ -9,7 +9,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from curbsight.signs.panel import SymbolKind
-from training.rendering.layer import Layer, RegionKind
+from training.rendering.layer import DISTRACTOR, Layer, RegionKind
 from training.synthesis.scenes import generate_scenes
 
 SCENE_SIZE = (176, 192)
@@ -43,7 +43,7 @@ def encode_scene(scene: Layer) -> LocatorExample:
     centers = np.zeros((1, *shape), np.float16)
     distances = np.zeros((4, *shape), np.float16)
     # Distractors are targets too: the classifier, at full resolution, is better at rejecting them.
-    for symbol in scene.get_annotations(*SymbolKind, None):
+    for symbol in scene.get_annotations(*SymbolKind, DISTRACTOR):
         left, top = symbol.corners.min(axis=0) / OUTPUT_STRIDE
         right, bottom = symbol.corners.max(axis=0) / OUTPUT_STRIDE
         peak = _compute_peak(cell_x, left, right) * _compute_peak(cell_y, top, bottom)
@@ -64,11 +64,10 @@ def _compute_peak(positions: NDArray[np.float64], start: float, end: float) -> N
 
 def _draw_regions(scene: Layer, kind: RegionKind) -> NDArray[np.float16]:
     mask = np.zeros((scene.image.height, scene.image.width), np.float32)
-    polygons = [item.corners.astype(np.int32) for item in scene.get_annotations(kind)]
+    polygons = [annotation.corners.astype(np.int32) for annotation in scene.get_annotations(kind)]
     for polygon in polygons:
         cv2.fillConvexPoly(mask, polygon, color=1)
     cv2.polylines(mask, polygons, isClosed=True, color=0, thickness=REGION_GAP)
     scale = 1 / OUTPUT_STRIDE
-    return cv2.resize(mask, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA).astype(
-        np.float16
-    )
+    coverage = cv2.resize(mask, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
+    return coverage.astype(np.float16)

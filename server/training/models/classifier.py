@@ -55,7 +55,7 @@ def train_classifier(scene_count: int, epoch_count: int, random: Random) -> None
     examples = simulate_examples(scenes, random)
     network = ClassifierNetwork()
     fit_network(network, examples, _compute_loss, epoch_count, BATCH_SIZE)
-    # Simulated examples stay in the mix, since only they include most of the obstructed arrows.
+    # Simulated examples are kept because they include most of the obstructed arrows.
     mixed_examples = mine_examples(scenes[::2]) + random.sample(examples, len(examples) // 3)
     fit_network(
         network,

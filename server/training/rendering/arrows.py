@@ -8,6 +8,7 @@ from curbsight.signs.panel import SymbolKind
 from training.rendering.colors import Color
 from training.rendering.layer import Layer, annotate_layer, colorize_mask
 
+HORIZONTAL_ARROWS = (SymbolKind.LEFT_ARROW, SymbolKind.RIGHT_ARROW, SymbolKind.DOUBLE_ARROW)
 # Pillow does not antialias polygons, so they are drawn larger and reduced.
 SUPERSAMPLING = 3
 

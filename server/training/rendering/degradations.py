@@ -8,8 +8,9 @@ import cv2
 import numpy as np
 from PIL import Image, ImageChops, ImageDraw, ImageEnhance, ImageFilter
 
+from curbsight.vision.warping import Homography
 from training.rendering.colors import BLACK, WHITE, jitter_color, sample_color
-from training.rendering.layer import Homography, Size, create_translation
+from training.rendering.layer import Size, create_translation
 
 Degradation = Callable[[Image.Image, Random], Image.Image]
 

@@ -3,19 +3,18 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from typing import Final, Literal
 
-import cv2
 import numpy as np
-from numpy.typing import NDArray
 from PIL import Image
 
 from curbsight.signs.panel import SymbolKind
 from curbsight.vision.geometry import Points, Rectangle, enclose_points
+from curbsight.vision.warping import Homography, transform_points
 from training.rendering.colors import Color
 
 Size = tuple[int, int]
 Position = tuple[int, int]
-Homography = NDArray[np.float64]
 
 
 class RegionKind(StrEnum):
@@ -23,8 +22,9 @@ class RegionKind(StrEnum):
     PANEL = auto()
 
 
-# None marks a distractor: a logo, icon or sticker that resembles a symbol.
-AnnotationKind = SymbolKind | RegionKind | None
+# A logo, icon or sticker that resembles a symbol.
+DISTRACTOR: Final = "distractor"
+AnnotationKind = SymbolKind | RegionKind | Literal["distractor"]
 
 
 @dataclass(frozen=True)
@@ -70,7 +70,10 @@ def resize_layer(layer: Layer, width: float, height: float) -> Layer:
     scale = np.divide(size, layer.image.size)
     return Layer(
         layer.image.resize(size, Image.Resampling.BILINEAR),
-        tuple(Annotation(item.kind, item.corners * scale) for item in layer.annotations),
+        tuple(
+            Annotation(annotation.kind, annotation.corners * scale)
+            for annotation in layer.annotations
+        ),
     )
 
 
@@ -90,8 +93,8 @@ def warp_layer(layer: Layer, homography: Homography, size: Size) -> Layer:
             size, Image.Transform.PERSPECTIVE, coefficients, Image.Resampling.BILINEAR
         ),
         tuple(
-            Annotation(item.kind, cv2.perspectiveTransform(item.corners[None], homography)[0])
-            for item in layer.annotations
+            Annotation(annotation.kind, transform_points(annotation.corners, homography))
+            for annotation in layer.annotations
         ),
     )
 
@@ -103,7 +106,8 @@ def composite_layers(size: Size, placements: Iterable[tuple[Layer, Position]]) -
     for layer, position in placements:
         canvas.alpha_composite(layer.image, position)
         annotations += [
-            Annotation(item.kind, item.corners + position) for item in layer.annotations
+            Annotation(annotation.kind, annotation.corners + position)
+            for annotation in layer.annotations
         ]
     return Layer(canvas, tuple(annotations))
 

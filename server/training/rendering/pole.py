@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from PIL import Image
 
 from curbsight.signs.panel import SymbolKind
-from training.rendering.arrows import ArrowShape, render_arrow
+from training.rendering.arrows import HORIZONTAL_ARROWS, ArrowShape, render_arrow
 from training.rendering.colors import GRAY, GREEN, RED, SKY_BLUE, WHITE, Color
 from training.rendering.layer import Layer, build_column, build_row, center_layers
 from training.rendering.pictograms import render_outline, render_pictogram, render_rectangle
@@ -60,12 +60,10 @@ def _render_plate(contents: PanelContents) -> Layer:
 
 
 def _render_element(element: str | SymbolKind, color: Color) -> Layer:
-    match element:
-        case SymbolKind.LEFT_ARROW | SymbolKind.RIGHT_ARROW | SymbolKind.DOUBLE_ARROW:
-            return render_arrow(SymbolKind(element), color, HORIZONTAL_ARROW_SHAPE)
-        case SymbolKind.VERTICAL_ARROW:
-            return render_arrow(SymbolKind.VERTICAL_ARROW, color, VERTICAL_ARROW_SHAPE)
-        case SymbolKind():
-            return render_pictogram(element)
-        case _:
-            return render_text(element, color, TEXT_HEIGHT, PLATE_WIDTH - 2 * PLATE_PADDING)
+    if not isinstance(element, SymbolKind):
+        return render_text(element, color, TEXT_HEIGHT, PLATE_WIDTH - 2 * PLATE_PADDING)
+    if element in HORIZONTAL_ARROWS:
+        return render_arrow(element, color, HORIZONTAL_ARROW_SHAPE)
+    if element is SymbolKind.VERTICAL_ARROW:
+        return render_arrow(element, color, VERTICAL_ARROW_SHAPE)
+    return render_pictogram(element)

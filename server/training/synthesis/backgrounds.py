@@ -29,7 +29,7 @@ LEAF_GREEN: Color = (105, 140, 60)
 def sample_background(size: Size, random: Random) -> Image.Image:
     base_color = random.choice([SKY_BLUE, DEEP_SKY_BLUE, WHITE, BLACK, sample_color(random)])
     image = sample_texture(size, base_color, random.randint(2, 8), random)
-    painters = [
+    draw_functions = [
         _draw_facade,
         _draw_facade,
         _draw_foliage,
@@ -39,7 +39,7 @@ def sample_background(size: Size, random: Random) -> Image.Image:
         _draw_clutter,
         _draw_lettering,
     ]
-    for draw_feature in random.choices(painters, k=random.randint(0, 5)):
+    for draw_feature in random.choices(draw_functions, k=random.randint(0, 5)):
         draw_feature(image, random)
     return image
 
@@ -72,10 +72,12 @@ def _draw_facade(image: Image.Image, random: Random) -> None:
 
 
 def _draw_foliage(image: Image.Image, random: Random) -> None:
-    crown = sample_noise(image.size, random.randint(3, 8), random)
-    leaves = sample_noise(image.size, random.randint(20, 90), random)
-    mask = ImageEnhance.Contrast(Image.blend(crown, leaves, 0.45)).enhance(12)
-    shading = Image.blend(crown, sample_noise(image.size, random.randint(20, 90), random), 0.7)
+    coarse_noise = sample_noise(image.size, random.randint(3, 8), random)
+    fine_noise = sample_noise(image.size, random.randint(20, 90), random)
+    mask = ImageEnhance.Contrast(Image.blend(coarse_noise, fine_noise, 0.45)).enhance(12)
+    shading = Image.blend(
+        coarse_noise, sample_noise(image.size, random.randint(20, 90), random), 0.7
+    )
     foliage = ImageOps.colorize(
         shading, "black", jitter_color(LEAF_GREEN, random, 0.7), blackpoint=50
     )

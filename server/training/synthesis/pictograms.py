@@ -1,5 +1,6 @@
 """Random pictograms, and the distractors that resemble them."""
 
+from collections.abc import Callable
 from random import Random
 
 from PIL import Image, ImageDraw, ImageFilter, ImageOps
@@ -7,6 +8,8 @@ from PIL import Image, ImageDraw, ImageFilter, ImageOps
 from curbsight.signs.panel import SymbolKind
 from training.rendering.colors import BLACK, BLUE, GREEN, RED, WHITE, Color, jitter_color
 from training.rendering.layer import (
+    DISTRACTOR,
+    AnnotationKind,
     Layer,
     annotate_layer,
     center_layers,
@@ -43,17 +46,17 @@ DISTRACTOR_CHARACTERS = "PPPP1122345ABDEFGNRSUZ"
 
 
 def sample_pictogram(style: Style, random: Random) -> Layer:
-    weights = {
+    weights: dict[tuple[AnnotationKind, Callable[[Style, Random], Layer]], int] = {
         (SymbolKind.NO_PARKING, _sample_no_parking): 36,
         (SymbolKind.BROOM, _sample_broom): 4,
         (SymbolKind.NO_STOPPING, _sample_no_stopping): 9,
         (SymbolKind.NO_STOPPING, _sample_clearway): 4,
         (SymbolKind.WHEELCHAIR, _sample_wheelchair): 9,
-        (None, _sample_no_turn): 6,
-        (None, _sample_other_prohibition): 5,
-        (None, _sample_ringed_letter): 7,
-        (None, _sample_letter_tile): 8,
-        (None, _sample_icon): 12,
+        (DISTRACTOR, _sample_no_turn): 6,
+        (DISTRACTOR, _sample_other_prohibition): 5,
+        (DISTRACTOR, _sample_ringed_letter): 7,
+        (DISTRACTOR, _sample_letter_tile): 8,
+        (DISTRACTOR, _sample_icon): 12,
     }
     kind, sample_layer = sample_option(weights, random)
     return annotate_layer(sample_layer(style, random), kind)

@@ -16,10 +16,10 @@ from training.rendering.layer import (
 )
 from training.rendering.pictograms import render_outline, render_rectangle
 from training.rendering.text import render_text
+from training.synthesis.obstructions import add_obstructions
 from training.synthesis.panels import build_panel, sample_legend, sample_panel, sample_wide_panel
 from training.synthesis.rows import sample_arrow_row
 from training.synthesis.style import Style, sample_option, sample_style
-from training.synthesis.wear import add_wear
 
 # The typical width of a plate in pixels. Other pixel sizes in this package are relative to it.
 PLATE_WIDTH = 240
@@ -38,12 +38,12 @@ def sample_plate(random: Random) -> Layer:
         _sample_panel_columns: 7,
         _sample_arrow_panel: 4,
     }
-    face = sample_option(layout_weights, random)(width, inset, style, random)
+    surface = sample_option(layout_weights, random)(width, inset, style, random)
     if random.random() < 0.72:
-        face = _add_border(face, inset, radius, style, random)
+        surface = _add_border(surface, inset, radius, style, random)
     edge_color = mix_colors(style.background, random.choice([GRAY, BLACK]), random.uniform(0, 0.7))
-    edge = render_outline(face.image.size, edge_color, radius, thickness=random.randint(1, 2))
-    plate = center_layers([add_wear(face, random), edge])
+    edge = render_outline(surface.image.size, edge_color, radius, thickness=random.randint(1, 2))
+    plate = center_layers([add_obstructions(surface, random), edge])
     plate.image.putalpha(render_rectangle(plate.image.size, BLACK, radius).image.getchannel("A"))
     return annotate_layer(plate, RegionKind.PLATE)
 
@@ -83,29 +83,29 @@ def _sample_arrow_panel(width: int, inset: int, style: Style, random: Random) ->
     return build_panel(row, (width, row.image.height + 2 * inset + random.randint(14, 40)), style)
 
 
-def _draw_dividers(face: Layer, style: Style, random: Random) -> Layer:
-    image = face.image.copy()
+def _draw_dividers(surface: Layer, style: Style, random: Random) -> Layer:
+    image = surface.image.copy()
     draw = ImageDraw.Draw(image)
     color, thickness = random.choice([style.foreground, BLACK]), random.randint(2, 5)
-    for panel in face.get_annotations(RegionKind.PANEL):
+    for panel in surface.get_annotations(RegionKind.PANEL):
         (left, top), _, (right, bottom), _ = panel.corners
         if top > 0:
             draw.line((left, top, right, top), color, thickness)
         if left > 0:
             draw.line((left, top, left, bottom), color, thickness)
-    return Layer(image, face.annotations)
+    return Layer(image, surface.annotations)
 
 
-def _add_border(face: Layer, inset: int, radius: float, style: Style, random: Random) -> Layer:
-    width, height = face.image.size
+def _add_border(surface: Layer, inset: int, radius: float, style: Style, random: Random) -> Layer:
+    width, height = surface.image.size
     thickness = random.randint(2, 8)
     size = (width - 2 * inset, height - 2 * inset)
     border = render_outline(size, style.foreground, radius, thickness)
-    placements = [(face, (0, 0)), (border, (inset, inset))]
+    placements = [(surface, (0, 0)), (border, (inset, inset))]
     # A maker's mark splits the bottom border into segments that resemble arrow shafts.
     for _ in range(random.choice([0, 0, 0, 1, 2])):
         text = render_text(random.choice(MAKER_MARKS), style.foreground, 6, width / 3)
         gap = render_rectangle((text.image.width + 14, thickness + 1), style.background)
         position = (random.randint(15, width - gap.image.width), height - inset - thickness - 1)
         placements.append((center_layers([gap, text]), position))
-    return composite_layers(face.image.size, placements)
+    return composite_layers(surface.image.size, placements)

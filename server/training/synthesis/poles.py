@@ -13,11 +13,11 @@ MAX_HEIGHT_STRETCH = 1.4
 
 
 def sample_pole(random: Random) -> Layer:
-    tiers = [
+    rows = [
         _sample_plate_pair(random) if random.random() < 0.15 else sample_plate(random)
         for _ in range(random.choice([1, 1, 2, 2, 3]))
     ]
-    signs = build_column(tiers, gap=random.choice([0, 1, 3, 6, 12, random.randint(0, 90)]))
+    signs = build_column(rows, gap=random.choice([0, 1, 3, 6, 12, random.randint(0, 90)]))
     return center_layers([_sample_post(signs.image.height + 2 * PLATE_WIDTH, random), signs])
 
 

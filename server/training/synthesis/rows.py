@@ -6,6 +6,7 @@ from random import Random
 from curbsight.signs.panel import SymbolKind
 from training.rendering.arrows import ArrowShape, render_arrow
 from training.rendering.layer import (
+    DISTRACTOR,
     Layer,
     annotate_layer,
     build_column,
@@ -100,17 +101,11 @@ def sample_pictogram_row(width: int, style: Style, random: Random) -> Layer:
 def sample_arrow_row(width: int, style: Style, random: Random) -> Layer:
     weights = {
         sample_single_arrow_row: 36,
-        _sample_crowded_arrow_row: 9,
+        _sample_arrow_below_text_row: 9,
         _sample_flanked_text_row: 8,
         _sample_one_way_row: 1,
     }
     return sample_option(weights, random)(width, style, random)
-
-
-def _align_row(row: Layer, width: int, alignment: float) -> Layer:
-    """Pad `row` to `width`. `alignment` runs from 0 (left) to 1 (right)."""
-    left = round((width - row.image.width) * alignment)
-    return composite_layers((width, row.image.height), [(row, (left, 0))])
 
 
 def sample_single_arrow_row(width: int, style: Style, random: Random) -> Layer:
@@ -125,7 +120,18 @@ def sample_single_arrow_row(width: int, style: Style, random: Random) -> Layer:
     return _align_row(row, width, random.choice([0.5, random.random()]))
 
 
-def _sample_crowded_arrow_row(width: int, style: Style, random: Random) -> Layer:
+def sample_caption(width: int, style: Style, random: Random) -> Layer:
+    lines = [sample_text_row(width, style, random) for _ in range(random.choice([1, 1, 2, 2, 3]))]
+    return build_column(lines, gap=random.randint(3, 9))
+
+
+def _align_row(row: Layer, width: int, alignment: float) -> Layer:
+    """Pad `row` to `width`. `alignment` runs from 0 (left) to 1 (right)."""
+    left = round((width - row.image.width) * alignment)
+    return composite_layers((width, row.image.height), [(row, (left, 0))])
+
+
+def _sample_arrow_below_text_row(width: int, style: Style, random: Random) -> Layer:
     """Sample an arrow that touches the small print above it."""
     height = random.uniform(9, 18)
     text = render_text(random.choice(PHRASES), style.foreground, height, width, style.typeface)
@@ -149,9 +155,4 @@ def _sample_one_way_row(width: int, style: Style, random: Random) -> Layer:
     shape = ArrowShape(width, head_width=width // 3, head_length_ratio=0.7, shaft_width_ratio=0.55)
     arrow = Layer(render_arrow(kind, style.foreground, shape).image)
     text = render_text("ONE WAY", style.background, width / 8, 0.62 * width, style.typeface)
-    return annotate_layer(center_layers([arrow, text]), None)
-
-
-def sample_caption(width: int, style: Style, random: Random) -> Layer:
-    lines = [sample_text_row(width, style, random) for _ in range(random.choice([1, 1, 2, 2, 3]))]
-    return build_column(lines, gap=random.randint(3, 9))
+    return annotate_layer(center_layers([arrow, text]), DISTRACTOR)

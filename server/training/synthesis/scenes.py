@@ -113,8 +113,8 @@ def _crop_scene(scene: Layer, random: Random, max_inset: float) -> Layer:
     mask = Image.new("L", size)
     ImageDraw.Draw(mask).polygon(boundary.flatten().tolist(), fill=255)
     image = Image.composite(scene.image, Image.new("RGB", size, OUTSIDE_COLOR), mask)
-    clipped = (_clip_annotation(item, boundary) for item in scene.annotations)
-    return Layer(image, tuple(item for item in clipped if item))
+    clipped = (_clip_annotation(annotation, boundary) for annotation in scene.annotations)
+    return Layer(image, tuple(annotation for annotation in clipped if annotation))
 
 
 def _clip_annotation(annotation: Annotation, boundary: Points) -> Annotation | None:

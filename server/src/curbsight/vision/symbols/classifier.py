@@ -31,6 +31,7 @@ SYMBOL_CLASSES = (
 PRIOR_WEIGHTS = {SymbolKind.NO_PARKING: 2, SymbolKind.NO_STOPPING: 0.3}
 # A locator score above this value is evidence for a symbol, and one below it is evidence against.
 NEUTRAL_CANDIDATE_SCORE = 0.6
+# At half the neutral score, the odds of a symbol fall 16-fold.
 CANDIDATE_SCORE_EXPONENT = 4
 CROP_WIDTH = 96
 CROP_HEIGHT = 32
@@ -38,6 +39,7 @@ CROP_HEIGHT = 32
 # ends, or continues under a sticker or past the photo's edge.
 CROP_MARGIN_X = 0.38
 CROP_MARGIN_Y = 0.22
+# As a fraction of the arrow's length. More makes a bolt near the tail resemble a second head.
 TAIL_EXTENSION = 0.15
 
 
@@ -48,10 +50,9 @@ class SymbolClassifier:
     def classify_candidate(self, image: MatLike, candidate: Candidate) -> Symbol:
         """Return the most probable symbol kind, with its probability as the score."""
         probabilities = self._predict_probabilities(image, candidate.rectangle)
+        kind = _select_symbol(probabilities, candidate).kind
         # A hidden arrowhead looks like a tail, so a single arrow gets a second crop past its tail.
-        if extended := _extend_tail(
-            candidate.rectangle, _select_symbol(probabilities, candidate).kind
-        ):
+        if extended := _extend_tail(candidate.rectangle, kind):
             probabilities = (probabilities + self._predict_probabilities(image, extended)) / 2
         return _select_symbol(probabilities, candidate)
 

@@ -12,7 +12,7 @@ from curbsight.vision.symbols.locator import SymbolLocator
 
 # Low enough to keep an arrow whose probability is divided among three directions.
 MIN_SYMBOL_SCORE = 0.25
-# Weaker candidates are many and almost all false: they are worth their time only in training.
+# Weaker candidates are numerous and almost all false, so only training uses them.
 MIN_CANDIDATE_SCORE = 0.25
 # A symbol must overlap a pixel with at least this probability of being on a plate.
 MIN_PLATE_SCORE = 0.4
@@ -30,7 +30,7 @@ class DetectedSymbol:
 class SymbolDetection:
     symbols: tuple[DetectedSymbol, ...]
     # For each pixel of the image, the probability that it is inside a panel. A panel excludes a
-    # margin of about 7 pixels, so that adjacent panels are separate connected components.
+    # margin along its edges, so that adjacent panels are separate connected components.
     panel_map: MatLike
 
 
@@ -41,12 +41,12 @@ class SymbolDetector:
 
     def detect_symbols(self, image: MatLike) -> SymbolDetection:
         """Analyze an RGB `image` in which a plate is about 100 to 320 pixels wide."""
-        located = self._locator.locate_symbols(image)
+        locator_output = self._locator.locate_symbols(image)
         height, width = image.shape[:2]
-        plate_map = cv2.resize(located.plate_map, (width, height))
-        panel_map = cv2.resize(located.panel_map, (width, height))
+        plate_map = cv2.resize(locator_output.plate_map, (width, height))
+        panel_map = cv2.resize(locator_output.panel_map, (width, height))
         symbols = []
-        for candidate in located.candidates:
+        for candidate in locator_output.candidates:
             if candidate.score < MIN_CANDIDATE_SCORE or not _is_on_plate(
                 candidate.rectangle, plate_map
             ):

@@ -11,12 +11,15 @@ from curbsight.vision.geometry import Rectangle
 from curbsight.vision.runtime import create_session
 
 LOCATOR_PATH = Path(__file__).with_name("locator.onnx")
+# The network is trained on plates 40 to 190 pixels wide.
 INPUT_SCALE = 0.5
 # The network halves its input five times, so each side must be a multiple of this.
 INPUT_ALIGNMENT = 32
-# Low, for recall: the classifier rejects the false candidates.
+# Low, because the classifier is trained on the false candidates too.
 MIN_CENTER_SCORE = 0.15
+# Limits the classifier's time on a cluttered street.
 MAX_CANDIDATE_COUNT = 48
+# Symbols do not overlap, so a larger overlap is a second candidate for the same symbol.
 MAX_CANDIDATE_IOU = 0.15
 
 

@@ -12,6 +12,7 @@ from curbsight.signs.panel import SymbolKind
 from curbsight.vision.geometry import Rectangle
 from training.rendering.colors import BLACK, GRAY, WHITE, jitter_color, mix_colors, sample_color
 from training.rendering.layer import (
+    DISTRACTOR,
     Layer,
     Position,
     annotate_layer,
@@ -28,13 +29,13 @@ RUST_COLOR = (110, 62, 36)
 SYMBOL_CLEARANCE = 24
 
 
-def add_wear(face: Layer, random: Random) -> Layer:
-    width, height = face.image.size
-    placements = [(face, (0, 0))]
+def add_obstructions(surface: Layer, random: Random) -> Layer:
+    width, height = surface.image.size
+    placements = [(surface, (0, 0))]
     bolt_margin = random.uniform(8, 42)
     for y in (bolt_margin, height - bolt_margin):
         placements.append(_place_layer(sample_bolt(random), random.gauss(width / 2, 4), y))
-    for arrow in face.get_annotations(*ARROW_WEIGHTS):
+    for arrow in surface.get_annotations(*ARROW_WEIGHTS):
         (left, top), _, (right, bottom), _ = arrow.corners
         y = random.triangular(top, bottom)
         if random.random() < 0.3:
@@ -46,25 +47,14 @@ def add_wear(face: Layer, random: Random) -> Layer:
             placements.append(_place_layer(sample_sticker(random), random.choice([left, right]), y))
     for _ in range(random.choice([0, 0, 0, 0, 1, 2])):
         x, y = random.uniform(0, width), random.uniform(0, height)
-        if not _is_near_symbol(face, x, y):
-            placements.append(_place_layer(annotate_layer(sample_sticker(random), None), x, y))
-    worn = composite_layers(face.image.size, placements)
+        if not _is_near_symbol(surface, x, y):
+            placements.append(
+                _place_layer(annotate_layer(sample_sticker(random), DISTRACTOR), x, y)
+            )
+    composite = composite_layers(surface.image.size, placements)
     if random.random() < 0.15:
-        _draw_graffiti(worn.image, random)
-    return worn
-
-
-def _is_near_symbol(face: Layer, x: float, y: float) -> bool:
-    surroundings = Rectangle(x, y, x, y).add_margin(SYMBOL_CLEARANCE, SYMBOL_CLEARANCE)
-    return any(
-        symbol.bounds.measure_coverage(surroundings) > 0
-        for symbol in face.get_annotations(*SymbolKind)
-    )
-
-
-def _place_layer(layer: Layer, center_x: float, center_y: float) -> tuple[Layer, Position]:
-    width, height = layer.image.size
-    return layer, (round(center_x - width / 2), round(center_y - height / 2))
+        _draw_graffiti(composite.image, random)
+    return composite
 
 
 def sample_bolt(random: Random) -> Layer:
@@ -99,6 +89,19 @@ def sample_sticker(random: Random) -> Layer:
     if random.random() < 0.3:
         _draw_graffiti(image, random)
     return Layer(image.rotate(random.gauss(0, 15), Image.Resampling.BILINEAR, expand=True))
+
+
+def _is_near_symbol(surface: Layer, x: float, y: float) -> bool:
+    surroundings = Rectangle(x, y, x, y).add_margin(SYMBOL_CLEARANCE, SYMBOL_CLEARANCE)
+    return any(
+        symbol.bounds.measure_coverage(surroundings) > 0
+        for symbol in surface.get_annotations(*SymbolKind)
+    )
+
+
+def _place_layer(layer: Layer, center_x: float, center_y: float) -> tuple[Layer, Position]:
+    width, height = layer.image.size
+    return layer, (round(center_x - width / 2), round(center_y - height / 2))
 
 
 def _draw_graffiti(image: Image.Image, random: Random) -> None:
