@@ -14,6 +14,8 @@ from curbsight.vision.content import DOUBTFUL_SCORE, Phrase
 MIN_RETRY_SCORE = 0.4
 MIN_SINGLE_READING_SCORE = 0.97
 MIN_CONFIRMED_READING_SCORE = 0.9
+# A score is a mean over characters, so a line below this one probably has a wrong character.
+MIN_RELIABLE_SCORE = 0.82
 # A dissenting reading that scores this much lower than the chosen one is disregarded.
 MAX_DISSENT_SCORE_GAP = 0.08
 
@@ -37,7 +39,8 @@ def choose_reading(readings: Sequence[Phrase]) -> Phrase:
             reading.score,
         ),
     )
-    if any(_disputes_digits(reading, best) for reading in readings):
+    is_disputed = any(_disputes_digits(reading, best) for reading in readings)
+    if is_disputed or best.score < MIN_RELIABLE_SCORE:
         return replace(best, score=min(best.score, DOUBTFUL_SCORE))
     return best
 

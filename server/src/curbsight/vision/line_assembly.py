@@ -14,7 +14,7 @@ from curbsight.vision.geometry import Rectangle, TextBox, enclose_rectangles
 MAX_GAP = 2.5
 # In heights of the shorter box.
 MIN_OVERLAP_Y = 0.7
-MIN_SAME_FONT_HEIGHT_RATIO = 0.7
+MIN_SAME_FONT_HEIGHT_RATIO = 0.6
 # A smaller font belongs to the line only if it is about two characters: AM, PM, TO or minutes.
 MAX_SUFFIX_ASPECT_RATIO = 2.2
 MIN_SUFFIX_HEIGHT_RATIO = 0.3

@@ -2,10 +2,10 @@
 
 from collections.abc import Sequence
 
+from curbsight.vision.consensus import MIN_RELIABLE_SCORE
 from curbsight.vision.content import PanelContent, Phrase
 from curbsight.vision.geometry import Rectangle, enclose_rectangles
 
-MIN_LEGIBLE_SCORE = 0.8
 # One illegible line, or one stray parking word, is as likely a sticker or a shop front.
 MIN_ILLEGIBLE_LINE_COUNT = 2
 MIN_LOST_WORD_COUNT = 2
@@ -13,7 +13,7 @@ MIN_LOST_WORD_COUNT = 2
 
 def is_illegible(panel: PanelContent) -> bool:
     """Return whether `panel` has text, but too little is legible to tell what it is about."""
-    illegible_count = sum(phrase.score < MIN_LEGIBLE_SCORE for phrase in panel.phrases)
+    illegible_count = sum(phrase.score < MIN_RELIABLE_SCORE for phrase in panel.phrases)
     min_count = max(MIN_ILLEGIBLE_LINE_COUNT, len(panel.phrases) / 2)
     return not panel.parking_word_count and not panel.symbols and illegible_count >= min_count
 

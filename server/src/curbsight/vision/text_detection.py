@@ -13,7 +13,7 @@ MODEL_FILE_NAME = "PP-OCRv6_det_small.onnx"
 MODEL_STRIDE = 32
 # Lower values merge a tall numeral with the lines beside it. PP-OCR's second threshold, on each
 # box's mean, is omitted: it drops faded lines and lone digits.
-MIN_PIXEL_PROBABILITY = 0.35
+MIN_PIXEL_PROBABILITY = 0.25
 # The network marks a shrunk core of each line. DB restores it by area * ratio / perimeter.
 UNCLIP_RATIO = 1.4
 MIN_CORE_AREA = 6
