@@ -19,7 +19,7 @@ def test_fully_understood_pole_has_full_confidence():
         pytest.param("NO PARKLNG 9AM-5PM", id="corrected word"),
     ],
 )
-def test_harmless_text_gives_no_warning(text):
+def test_irrelevant_text_gives_no_warning(text):
     assert parse_pole(text).confidence >= WARNING_THRESHOLD
 
 
@@ -31,6 +31,12 @@ def test_harmless_text_gives_no_warning(text):
         pytest.param("3P 9AM-5PM PERMIT HOLDERS AREA 61", id="permit neither exempt nor required"),
         pytest.param("NO PARKING 6-8AM 3PM-", id="half a time range"),
         pytest.param("NO PARKING 6-8AM MON &", id="lost day"),
+        pytest.param("NO PARKING 6-8AM MON\nAND MARKET DAYS", id="unknown additional days"),
+        pytest.param("NO WAITING 01/02/31 TO 05/02/31", id="British numeric dates"),
+        pytest.param("NO PARKING NO STOPPING 3-7PM", id="hours of one ban or of both"),
+        pytest.param("EV CHARGING ONLY 3 HOUR LIMIT 9AM-5PM", id="hours of the space or its limit"),
+        pytest.param("3P 9AM-5PM EXCEPT BY PERMIT SAT & SUN", id="weekend after an exemption"),
+        pytest.param("NO PARKING\nVISITOR PARKING →", id="arrow of a direction"),
         pytest.param("NO PARKING 6-8AM MON XQZ", id="garbled day"),
         pytest.param("NO PARKING 6-8AM MON-FRI 1-2PM", id="hours without their days"),
         pytest.param("NO PARKING 6AM-5PM 9AM-1PM SAT", id="overlapping hours"),

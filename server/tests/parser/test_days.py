@@ -23,6 +23,7 @@ from tests.parser.helpers import (
         ("7 DAYS A WEEK", ALL_DAYS),
         ("INCLUDING SAT & SUN", ALL_DAYS),
         ("INCLUDING HOLIDAYS", ALL_DAYS),
+        ("SUNDAYS & HOLIDAYS INCLUDED", ALL_DAYS),
         ("WEDNESDAYS ONLY", (WEDNESDAY,)),
         ("Tues. through Thurs.", (TUESDAY, WEDNESDAY, THURSDAY)),
         ("FRI-MON", (SUNDAY, MONDAY, FRIDAY, SATURDAY)),

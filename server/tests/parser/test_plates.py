@@ -69,6 +69,14 @@ def test_box_covers_the_sign_and_its_plate():
     assert parse_panels(panels).rules[0].box == Box(x=0, y=0, width=0.5, height=0.75)
 
 
+def test_weight_limit_is_no_condition_of_the_ban_above():
+    assert parse_rule("NO PARKING", "TRUCKS OVER 3 TONS PROHIBITED").condition is None
+
+
+def test_ban_with_a_lost_no_does_not_give_its_hours_to_the_limit_above():
+    assert format_hours(parse_rule("3 HOUR PARKING", "PARKING 3-7PM")) == "00:00-24:00"
+
+
 def test_payment_plate_adds_nothing_to_a_meter():
     assert format_hours(parse_rule("3P METER 9AM-3PM", "PAY BY PHONE ZONE 4410")) == "09:00-15:00"
 

@@ -56,6 +56,7 @@ class TimeRange:
 
 
 ANY_TIME = TimeRange(0, MINUTES_PER_DAY)
+WEEKEND_DAYS = frozenset({0, 6})
 
 
 @dataclass(frozen=True)

@@ -11,7 +11,7 @@ from curbsight.parser.semantics.rules import build_rules
 from curbsight.signs.panel import Panel, TextLine
 from curbsight.signs.reading import Reading, UnreadPanel
 
-# Several times those of the busiest real pole. They bound the work here and in later stages.
+# Several times those of the largest real pole. They bound the work here and in later stages.
 MAX_PANEL_COUNT = 30
 MAX_CHARACTER_COUNT = 2000
 _MAX_RULE_COUNT = 100

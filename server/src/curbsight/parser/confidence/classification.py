@@ -31,7 +31,7 @@ def is_parking_sign(sign: Sign) -> bool:
     """Return whether `sign` states a rule, unlike 1 HOUR PHOTO or a wheelchair on a door."""
     if not any(regulation.kind for regulation in sign.regulations):
         return False
-    # A pictogram has no spelling. Logos resemble them, so one among unknown words proves nothing.
+    # A pictogram has no spelling. Logos resemble them, so one among unknown words is ignored.
     kinds = {token.kind for token in sign.tokens if token.spelling or token.kind is TokenKind.ARROW}
     has_ban = any(regulation.has_clause(*PLAIN_BANS) for regulation in sign.regulations)
     has_unknown_word = any(token.kind is TokenKind.UNKNOWN for token in sign.unexplained_tokens)

@@ -1,7 +1,10 @@
 """Checks for wording with two meanings. Each returns True if it finds a serious doubt."""
 
+from itertools import pairwise
+
 from curbsight.parser.clauses import (
     ANY_TIME,
+    WEEKEND_DAYS,
     Condition,
     Days,
     Exemption,
@@ -11,10 +14,11 @@ from curbsight.parser.clauses import (
     TimeLimit,
     TimeRange,
     Unexplained,
+    Zone,
 )
 from curbsight.parser.semantics.regulation import PLAIN_BANS, Regulation
 from curbsight.parser.vocabulary import USER_KINDS
-from curbsight.signs.rule import RuleKind
+from curbsight.signs.rule import RuleKind, Side
 
 
 def _has_unknown_qualifier(regulation: Regulation) -> bool:
@@ -47,6 +51,26 @@ def _has_unclear_exception(regulation: Regulation) -> bool:
     return regulation.has_clause(Marker.EXCEPT) and not regulation.applies_at_other_times
 
 
+def _has_weekend_after_exemption(regulation: Regulation) -> bool:
+    """In "EXCEPT BY PERMIT, SAT & SUN" the days may be a second exception."""
+    clauses = [
+        clause for clause in regulation.clauses if not isinstance(clause, Zone | Unexplained)
+    ]
+    return any(
+        isinstance(first, Exemption | PermitExemption)
+        and isinstance(second, Days)
+        and second.days <= WEEKEND_DAYS
+        and not second.is_excluded
+        for first, second in pairwise(clauses)
+    )
+
+
+def _has_unclear_arrow(regulation: Regulation) -> bool:
+    """The arrow of "NO PARKING, VISITOR PARKING →" gives a direction, and not the ban's side."""
+    has_single_arrow = regulation.side is not Side.BOTH
+    return regulation.is_total_ban and has_single_arrow and regulation.has_clause(Marker.PARKING)
+
+
 def _has_unclear_condition(regulation: Regulation) -> bool:
     """A condition lifts a rule, so it is trusted only where it clearly qualifies a plain ban."""
     conditions = regulation.get_clauses(Condition)
@@ -68,6 +92,10 @@ def _has_unclear_second_heading(regulation: Regulation) -> bool:
     match regulation.main_clauses:
         case [Heading.RESERVED | Heading.LOADING, Heading.NO_PARKING, TimeRange() | Days(), *_]:
             return True
+        case [Heading.NO_PARKING, Heading.NO_STOPPING, TimeRange() | Days(), *_]:
+            return True
+        case [Heading.RESERVED, TimeLimit(is_qualifier=True), TimeRange() | Days(), *_]:
+            return True
         case [first, *_, TimeRange() | Days(), TimeLimit(is_qualifier=False)]:
             return first in regulation.prohibitions
         case [
@@ -85,6 +113,8 @@ MEANING_CHECKS = (
     _has_unknown_users,
     _has_unclear_permit,
     _has_unclear_exception,
+    _has_weekend_after_exemption,
+    _has_unclear_arrow,
     _has_unclear_condition,
     _has_unclear_free_period,
     _has_unclear_second_heading,

@@ -2,7 +2,7 @@
 
 from itertools import pairwise
 
-from curbsight.parser.clauses import Arrow, Days, TimeRange
+from curbsight.parser.clauses import Arrow, DateRange, Days, TimeRange
 from curbsight.parser.semantics.sign import Sign
 from curbsight.parser.vocabulary import TokenKind
 from curbsight.signs.rule import RuleKind
@@ -31,6 +31,8 @@ _KEYWORD_KINDS = {
     TokenKind.WHEN,
 }
 _LINK_WORDS = ("-", "/", "&", "THRU", "TO")
+# Headings of the UK and Australia, where numeric dates have the day first.
+_DAY_FIRST_HEADINGS = {"BAY SUSPENDED", "CLEARWAY", "NO LOADING", "NO WAITING", "PARKING SUSPENDED"}
 
 
 def _has_unexplained_keyword(sign: Sign) -> bool:
@@ -69,6 +71,17 @@ def _has_lost_day(sign: Sign) -> bool:
     )
 
 
+def _has_unread_addition(sign: Sign) -> bool:
+    """AND after a schedule adds times that no clause explains: TUESDAY AND MARKET DAYS."""
+    return any(
+        first.kind in _SCHEDULE_KINDS
+        and second.text == "&"
+        and second in sign.unexplained_tokens
+        and third not in sign.rule_tokens
+        for first, second, third in zip(sign.tokens, sign.tokens[1:], sign.tokens[2:], strict=False)
+    )
+
+
 def _has_lost_hours(sign: Sign) -> bool:
     """Days without hours are rare, so they are trusted only on a cleanly read sign."""
     has_days_alone = any(
@@ -81,6 +94,13 @@ def _has_unposted_hours(sign: Sign) -> bool:
     """NO OVERNIGHT PARKING leaves its hours to local law."""
     has_hours = any(regulation.has_type(TimeRange) for regulation in sign.regulations)
     return not has_hours and any("OVERNIGHT" in token.text for token in sign.rule_tokens)
+
+
+def _has_unclear_date_order(sign: Sign) -> bool:
+    """The grammar reads 01/02/27 with the month first."""
+    texts = {token.text for token in sign.rule_tokens}
+    has_dates = any(regulation.has_type(DateRange) for regulation in sign.regulations)
+    return has_dates and "/" in texts and bool(texts & _DAY_FIRST_HEADINGS)
 
 
 def _has_unclear_permission(sign: Sign) -> bool:
@@ -108,8 +128,10 @@ SERIOUS_SIGN_CHECKS = (
     _has_unexplained_keyword,
     _has_garbled_schedule,
     _has_lost_day,
+    _has_unread_addition,
     _has_lost_hours,
     _has_unposted_hours,
+    _has_unclear_date_order,
     _has_unclear_permission,
     _has_unassigned_arrow,
 )

@@ -14,7 +14,7 @@ from curbsight.parser.windows import ALL_DATES
 _MONTH_NAMES = PHRASES_BY_KIND[TokenKind.MONTH]
 _CENTURY = 2000
 _YEAR_LENGTH = 4
-# Stands in for the year of a yearly date, so that 29 February is valid.
+# Replaces the missing year of a yearly date, so that 29 February is valid.
 _LEAP_YEAR = 2000
 
 

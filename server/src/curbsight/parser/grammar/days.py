@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from curbsight.parser.clauses import Days, Exemption
+from curbsight.parser.clauses import WEEKEND_DAYS, Days, Exemption
 from curbsight.parser.grammar.cursor import Cursor
 from curbsight.parser.grammar.times import parse_time_range
 from curbsight.parser.tokens import format_tokens
@@ -16,11 +16,11 @@ _WEEKDAY_INITIALS = {
     for day, initials in enumerate(["SU", "M MO", "T TU", "W", "TH", "F FR", "SA"])
     for initial in initials.split()
 }
-_WORKWEEK = frozenset({1, 2, 3, 4, 5})
+_WORKWEEK = frozenset(ALL_DAYS) - WEEKEND_DAYS
 _NAMED_DAYS = {
     TokenKind.EVERY_DAY: Days(frozenset(ALL_DAYS)),
     TokenKind.WORKWEEK: Days(_WORKWEEK),
-    TokenKind.WEEKEND: Days(frozenset(ALL_DAYS) - _WORKWEEK),
+    TokenKind.WEEKEND: Days(WEEKEND_DAYS),
     TokenKind.SCHOOL_DAYS: Days(_WORKWEEK, is_school_days=True),
 }
 
@@ -42,9 +42,11 @@ def parse_days(cursor: Cursor) -> Days | None:
 
 
 def parse_included_days(cursor: Cursor) -> Days | None:
-    """included_days = "INCLUDING" day_list, which stresses that no day is left out"""
-    days = _parse_day_list(cursor) if cursor.accept_text("INCLUDING") else None
-    return _NAMED_DAYS[TokenKind.EVERY_DAY] if days else None
+    """included_days = "INCLUDING" day_list | day_list "INCLUDED"; no day is left out"""
+    has_prefix = cursor.accept_text("INCLUDING")
+    if _parse_day_list(cursor) and (has_prefix or cursor.accept_text("INCLUDED")):
+        return _NAMED_DAYS[TokenKind.EVERY_DAY]
+    return None
 
 
 def parse_free_days(cursor: Cursor) -> Exemption | None:

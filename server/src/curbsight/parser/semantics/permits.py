@@ -35,9 +35,8 @@ def share_permit_exemptions(signs: Sequence[Sign]) -> list[Sign]:
 
 
 def _is_pair(ban: Regulation, limit: Regulation) -> bool:
-    if set(ban.headings) != {Heading.NO_PARKING} or ban.get_clauses(Arrow) != limit.get_clauses(
-        Arrow
-    ):
+    has_same_arrows = ban.get_clauses(Arrow) == limit.get_clauses(Arrow)
+    if set(ban.headings) != {Heading.NO_PARKING} or not has_same_arrows:
         return False
     if not limit.max_minutes or not limit.exempts_permits:
         return False

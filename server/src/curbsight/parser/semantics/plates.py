@@ -54,6 +54,11 @@ def _continues_sign(lower: Sign, upper: Sign) -> bool:
     # Hours or a condition after other words belong to those words: SCHOOL ZONE 7AM-4PM.
     if below.has_type(ScheduleClause | Condition) and lower.tokens[0].kind in _OTHER_SUBJECT_KINDS:
         return False
+    # A sign says PARKING once, so a second one has lost its NO or its slash.
+    if below.has_clause(Marker.PARKING) and any(
+        token.kind is TokenKind.PARKING for token in upper.tokens
+    ):
+        return False
     return _is_header(above, below) or (above.kind is not None and _is_plate(below, above))
 
 
@@ -84,7 +89,7 @@ def _is_plate(below: Regulation, above: Regulation) -> bool:
         shared_types = set(map(type, below.schedule)) & set(map(type, above.schedule))
         is_repeated = bool(shared_types) or above.has_clause(ANY_TIME)
         return not is_repeated and not (above.is_prohibition and below.has_clause(Marker.PARKING))
-    # An arrow beside other words points the way to something else.
+    # An arrow beside other words gives a direction, and not a side.
     is_arrow_plate = set(map(type, below.clauses)) == {Arrow}
     is_condition_plate = below.has_type(Condition) and not above.schedule
     return is_arrow_plate or is_condition_plate or below.has_type(Exemption | PermitExemption)

@@ -1,4 +1,4 @@
-"""The clauses of one regulation, and the kind of rule that they add up to."""
+"""The clauses of one regulation, and the kind of rule that they state."""
 
 from dataclasses import dataclass
 from types import UnionType

@@ -4,7 +4,7 @@ from rapidfuzz import fuzz, process
 
 from curbsight.parser.vocabulary import CANONICAL_WORDS, PHRASES_BY_KIND, TokenKind
 
-# Phrases that fill a line, and are distinctive enough to survive several wrong letters.
+# Phrases that fill a line, and are distinctive enough to match with several wrong letters.
 _LINE_PHRASES = {
     phrase.replace(" ", ""): phrase.split()
     for kind in (

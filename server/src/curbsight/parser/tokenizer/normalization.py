@@ -25,6 +25,8 @@ _UNIT = r" ?(HOUR|MINUTE|(AM|PM|HRS?|MINS?)(TO|[^A-Z]|$))"
 _REPAIRS: tuple[tuple[str, str | Callable[[re.Match[str]], str]], ...] = (
     # The commonest lookalikes are digits wherever they touch a digit: 7:3O, I8:30.
     (r"(?<![A-Z])(?=[OIL]?[0-9])[0-9OIL]+([:.][0-9OIL]{2})?(?![A-Z])", _restore_digits),
+    # .5 HOUR is 0.5 HOUR.
+    (r"(?<!\S)\.(?=5 ?H)", "0."),
     # A dot matters only between digits: 7.30 A.M.
     (r"(?<![0-9])\.|\.(?![0-9])", ""),
     # "7 P M" is 7PM, but "7P M-F" is not.
