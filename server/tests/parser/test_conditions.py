@@ -21,6 +21,8 @@ def test_trigger_becomes_the_condition(text, expected_condition):
     "text",
     [
         "NO PARKING 1AM-5AM OR WHEN FLOODED",
+        "NO PARKING WHEN FLOODED AND 1AM-5AM",
+        "NO PARKING WHEN FLOODED OR 1AM-5AM",
         "SNOW ROUTE NO PARKING 1AM-5AM",
         "NO PARKING 1AM-5AM MON-FRI DURING EVENTS",
     ],

@@ -17,6 +17,9 @@ def test_fully_understood_pole_has_full_confidence():
         pytest.param("3 HOUR PARKING\n9AM-5PM\nDPW R7-108", id="part number"),
         pytest.param("NO PARKING\nANY TIME\nSKATE HARD", id="sticker on a ban"),
         pytest.param("NO PARKLNG 9AM-5PM", id="corrected word"),
+        pytest.param("NO PARKING\nVEHICLES MAY BE TOWED", id="MAY as a verb"),
+        pytest.param("NO PARKING ON ANY STREET 1AM-5AM", id="ANY without TIME"),
+        pytest.param("EV PARKING ONLY WHILE CHARGING", id="WHILE without a trigger"),
     ],
 )
 def test_irrelevant_text_gives_no_warning(text):
@@ -31,6 +34,7 @@ def test_irrelevant_text_gives_no_warning(text):
         pytest.param("3P 9AM-5PM PERMIT HOLDERS AREA 61", id="permit neither exempt nor required"),
         pytest.param("NO PARKING 6-8AM 3PM-", id="half a time range"),
         pytest.param("NO PARKING 6-8AM MON &", id="lost day"),
+        pytest.param("3P 9AM-3PM 3PM-7PM TOW ZONE", id="hours that touch"),
         pytest.param("NO PARKING 6-8AM MON\nAND MARKET DAYS", id="unknown additional days"),
         pytest.param("NO WAITING 01/02/31 TO 05/02/31", id="British numeric dates"),
         pytest.param("NO PARKING NO STOPPING 3-7PM", id="hours of one ban or of both"),

@@ -15,7 +15,7 @@ from curbsight.parser.semantics.regulation import Regulation
 from curbsight.parser.semantics.schedule import split_rows
 from curbsight.parser.vocabulary import TokenKind
 from curbsight.parser.windows import measure_duration
-from curbsight.signs.rule import MINUTES_PER_HOUR, RuleKind
+from curbsight.signs.rule import MINUTES_PER_DAY, MINUTES_PER_HOUR, RuleKind
 
 # A longer window most likely has AM and PM confused.
 _MAX_WINDOW_MINUTES = 20 * MINUTES_PER_HOUR
@@ -29,9 +29,9 @@ def _has_uneven_rows(regulation: Regulation) -> bool:
 
 
 def _has_overlapping_hours(regulation: Regulation) -> bool:
-    """Two ranges in one row overlap only if the days of one were missed."""
+    """Two ranges in one row overlap or touch only if the days or heading of one were missed."""
     return any(
-        measure_duration(first.start_minute, second.start_minute + 1)
+        (second.start_minute - first.start_minute) % MINUTES_PER_DAY
         <= measure_duration(first.start_minute, first.end_minute)
         for row in split_rows(regulation.schedule)
         for first, second in permutations(

@@ -1,8 +1,9 @@
 """Triggers that no calendar gives: DURING SNOW EMERGENCY, EVENT DAYS, VEHICLES OVER 6 FT HIGH."""
 
-from curbsight.parser.clauses import Condition
+from curbsight.parser.clauses import Condition, TimeRange
 from curbsight.parser.grammar.cursor import Cursor
 from curbsight.parser.grammar.free_text import accept_free_text
+from curbsight.parser.grammar.times import parse_time_range
 from curbsight.parser.tokens import format_tokens
 from curbsight.parser.vocabulary import TokenKind
 
@@ -40,4 +41,11 @@ def parse_condition(cursor: Cursor) -> Condition | None:
         # EVENT VEHICLES ONLY names users, not a time.
         return None
     text = format_tokens(tokens).capitalize()
-    return Condition(text, is_additional=has_conjunction or not is_explicit)
+    is_additional = has_conjunction or not is_explicit or cursor.can_parse(_parse_added_hours)
+    return Condition(text, is_additional)
+
+
+def _parse_added_hours(cursor: Cursor) -> TimeRange | None:
+    """Match the end of "WHEN FLOODED AND 1AM-5AM". The free text may have consumed an OR."""
+    has_conjunction = cursor.accept_text("&", "OR") or cursor.has_kind(TokenKind.OR, offset=-1)
+    return parse_time_range(cursor) if has_conjunction else None
