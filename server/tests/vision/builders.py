@@ -3,7 +3,7 @@ import numpy as np
 from curbsight.parser.relevance import count_parking_words
 from curbsight.vision.content import PanelContent, Phrase
 from curbsight.vision.geometry import Rectangle, TextBox
-from curbsight.vision.rectification import PoleView
+from curbsight.vision.pole.rectification import PoleView
 
 
 def build_phrase(text, edges=(0, 0, 200, 40), score=1.0):

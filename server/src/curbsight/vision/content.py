@@ -1,4 +1,4 @@
-"""What the vision stages know of a pole while they read it, with positions in pixels."""
+"""The intermediate results that the vision stages share, with positions in pixels."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

@@ -6,29 +6,30 @@ from dataclasses import replace
 from cv2.typing import MatLike
 
 from curbsight.signs.panel import Panel, Symbol, TextLine
-from curbsight.vision.arrows import review_arrows
 from curbsight.vision.content import PanelContent, Phrase
 from curbsight.vision.geometry import Points, fit_text_box
-from curbsight.vision.ocr import OcrEngine, ParkingWordCounter
-from curbsight.vision.omissions import find_lost_text, is_illegible
-from curbsight.vision.panel_assignment import assign_to_panels
-from curbsight.vision.panel_reading import read_panel
-from curbsight.vision.pole_selection import (
+from curbsight.vision.ocr.engine import OcrEngine, ParkingWordCounter
+from curbsight.vision.panels.arrows import review_arrows
+from curbsight.vision.panels.assignment import assign_to_panels
+from curbsight.vision.panels.omissions import find_lost_text, is_illegible
+from curbsight.vision.panels.reading_order import order_elements
+from curbsight.vision.panels.text import read_panel
+from curbsight.vision.panels.truncation import is_cut_off
+from curbsight.vision.pole.rectification import PoleView, rectify_pole
+from curbsight.vision.pole.scanning import scan_photo
+from curbsight.vision.pole.selection import (
     select_candidate_panels,
     select_pole_panels,
     select_pole_phrases,
 )
-from curbsight.vision.reading_order import order_elements
-from curbsight.vision.rectification import PoleView, rectify_pole
-from curbsight.vision.scanning import scan_photo
 from curbsight.vision.symbols.detector import DetectedSymbol, SymbolDetector
-from curbsight.vision.truncation import is_cut_off
 from curbsight.vision.warping import get_image_bounds
 
 # The longest line's width in pixels in each view. The networks err differently at each scale.
 VIEW_LINE_WIDTHS = (190, 240)
 # A scanned phrase that scores lower was read too small or too skewed to be of further use.
 MIN_SCANNED_SCORE = 0.8
+# A phrase that is less inside the view belongs to something else in the photo.
 MIN_VIEW_COVERAGE = 0.7
 
 

@@ -2,9 +2,9 @@
 
 from collections.abc import Sequence
 
-from curbsight.vision.consensus import MIN_RELIABLE_SCORE
 from curbsight.vision.content import PanelContent, Phrase
 from curbsight.vision.geometry import Rectangle, enclose_rectangles
+from curbsight.vision.ocr.consensus import MIN_RELIABLE_SCORE
 
 # One illegible line, or one stray parking word, is as likely a sticker or a shop front.
 MIN_ILLEGIBLE_LINE_COUNT = 2

@@ -10,12 +10,12 @@ from dataclasses import replace
 
 from curbsight.vision.content import Phrase
 from curbsight.vision.geometry import Rectangle, TextBox
-from curbsight.vision.ocr import OcrEngine
-from curbsight.vision.rectification import PoleView
+from curbsight.vision.ocr.engine import OcrEngine
+from curbsight.vision.pole.rectification import PoleView
 
 # A bolt in front of the unit may read as one character.
-BARE_UNIT_PATTERN = re.compile(r"\D?(?=HOU|HR|MIN)")
-NUMERAL_PATTERN = re.compile(r"(?P<number>[1-9]\d?)\s*(?P<rest>PARK.*|METER.*|)")
+BARE_UNIT_PATTERN = re.compile(r"\D?(?=HOU[^S]|HR|MIN(?!I))")
+NUMERAL_PATTERN = re.compile(r"(?P<number>[1-9]\d?)\s*(?P<trailing_text>PARK.*|METER.*|)")
 # The unit is right of the panel's center by at least this many panel widths if a number is
 # printed beside it. A centered unit has its number on the line above.
 MIN_UNIT_OFFSET = 0.05
@@ -30,10 +30,10 @@ def attach_numerals(
     engine: OcrEngine, view: PoleView, panel: Rectangle, phrases: Sequence[Phrase]
 ) -> list[Phrase]:
     """Return `phrases` with a number at the start of each one that starts with a time unit."""
-    result = list(phrases)
+    attached = list(phrases)
     for unit in [phrase for phrase in phrases if BARE_UNIT_PATTERN.match(phrase.text)]:
         neighbors = [
-            phrase for phrase in result if _precedes_unit(phrase.rectangle, unit.rectangle)
+            phrase for phrase in attached if _precedes_unit(phrase.rectangle, unit.rectangle)
         ]
         matches = _match_numerals(neighbors) or _match_numerals(
             [
@@ -44,12 +44,12 @@ def attach_numerals(
         )
         if matches:
             numeral = max(matches, key=lambda phrase: phrase.score)
-            rests = [match["rest"] for match in matches.values()]
+            trailing_texts = [match["trailing_text"] for match in matches.values()]
             unit_text = BARE_UNIT_PATTERN.sub("", unit.text, count=1)
-            text = " ".join([matches[numeral]["number"], unit_text, *rests]).strip()
-            result = [phrase for phrase in result if phrase != unit and phrase not in matches]
-            result.append(replace(unit, text=text, score=min(unit.score, numeral.score)))
-    return result
+            text = " ".join([matches[numeral]["number"], unit_text, *trailing_texts]).strip()
+            attached = [phrase for phrase in attached if phrase != unit and phrase not in matches]
+            attached.append(replace(unit, text=text, score=min(unit.score, numeral.score)))
+    return attached
 
 
 def _match_numerals(phrases: Sequence[Phrase]) -> dict[Phrase, re.Match[str]]:

@@ -6,7 +6,7 @@ import numpy as np
 
 from curbsight.vision.content import PanelContent
 from curbsight.vision.geometry import Rectangle
-from curbsight.vision.rectification import PoleView
+from curbsight.vision.pole.rectification import PoleView
 
 # Visibility is sampled on a grid with this many points a side.
 GRID_SIZE = 12
@@ -14,17 +14,22 @@ GRID_SIZE = 12
 MIN_PANEL_VISIBILITY = 0.96
 # A text box has a margin, so its characters are whole while this much of it is in the photo.
 MIN_TEXT_VISIBILITY = 0.7
+# In line heights. A whole sign shows at least this much margin and border below its last line.
+MIN_BOTTOM_CLEARANCE = 0.4
 # A short plate whose text all scores higher, such as a zone number, is whole.
 MIN_WHOLE_TEXT_SCORE = 0.9
 # In widths of the neighboring sign. A shorter stub may be a bracket; a longer one is a whole sign.
 MIN_STUB_LENGTH = 0.15
 MAX_STUB_LENGTH = 0.7
 MAX_STUB_GAP = 0.25
-MIN_STUB_OVERLAP = 0.6
+# Plates on one pole are about equally wide; a post or a bracket is narrower.
+MIN_STUB_OVERLAP = 0.75
 
 
 def is_cut_off(panel: PanelContent, panels: Sequence[PanelContent], view: PoleView) -> bool:
     """Return whether the photo's edge cuts the text of `panel`, or leaves only a stub of it."""
+    if _ends_at_bottom_edge(panel, view):
+        return True
     if _measure_visibility(panel.rectangle, view) > MIN_PANEL_VISIBILITY:
         return False
     neighbors = [
@@ -41,6 +46,18 @@ def is_cut_off(panel: PanelContent, panels: Sequence[PanelContent], view: PoleVi
         _measure_visibility(phrase.rectangle, view) < MIN_TEXT_VISIBILITY
         for phrase in panel.phrases
     )
+
+
+def _ends_at_bottom_edge(panel: PanelContent, view: PoleView) -> bool:
+    """Return whether the photo ends directly below the last line, so that more may follow."""
+    lines = [phrase.rectangle for phrase in panel.phrases if phrase.parking_word_count]
+    if not lines:
+        return False
+    line = max(lines, key=lambda rectangle: rectangle.bottom)
+    clearance = MIN_BOTTOM_CLEARANCE * line.height
+    band = Rectangle(line.left, line.bottom, line.right, line.bottom + 2 * clearance)
+    is_last_element = all(symbol.rectangle.center_y < line.top for symbol in panel.symbols)
+    return is_last_element and _measure_visibility(band, view) < 1 / 2
 
 
 def _is_stub(panel: Rectangle, sign: Rectangle) -> bool:

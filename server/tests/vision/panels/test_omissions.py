@@ -1,4 +1,4 @@
-from curbsight.vision.omissions import find_lost_text, is_illegible
+from curbsight.vision.panels.omissions import find_lost_text, is_illegible
 from tests.vision.builders import build_panel, build_phrase
 
 PANEL_EDGES = (0, 0, 200, 300)

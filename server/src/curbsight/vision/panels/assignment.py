@@ -2,11 +2,11 @@
 
 from collections.abc import Sequence
 
-from curbsight.vision.arrows import ARROW_KINDS
 from curbsight.vision.clustering import cluster_items
 from curbsight.vision.content import PanelContent, Phrase
 from curbsight.vision.geometry import Element, Rectangle, enclose_rectangles
-from curbsight.vision.panel_detection import find_panel_rectangles
+from curbsight.vision.panels.arrows import ARROW_KINDS
+from curbsight.vision.panels.detection import find_panel_rectangles
 from curbsight.vision.symbols.detector import SymbolDetection
 
 # In line widths. A narrower region is a post or a bracket; a wider one includes background.

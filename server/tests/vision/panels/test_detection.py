@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 
 from curbsight.vision.geometry import Rectangle
-from curbsight.vision.panel_detection import find_panel_rectangles
+from curbsight.vision.panels.detection import find_panel_rectangles
 
 
 @pytest.fixture

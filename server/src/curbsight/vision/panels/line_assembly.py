@@ -1,5 +1,6 @@
 """Joins the text boxes that are fragments of one printed line."""
 
+import math
 from collections.abc import Callable, Sequence
 from itertools import combinations
 
@@ -25,10 +26,14 @@ MIN_WORD_ASPECT_RATIO = 1.8
 MIN_WORD_COVERAGE = 0.6
 # The color difference, of 255, along a ruled line or the edge of a colored field.
 MIN_DIVIDER_CONTRAST = 15
+# In line heights, so that a divider that ends beside the line is found above or below it.
+DIVIDER_SEARCH_HEIGHT = 2.2
 
 
 def join_fragments(boxes: Sequence[TextBox], image: MatLike) -> list[TextBox]:
-    lines = _join_boxes(boxes, lambda short, tall: _are_words_of_one_line(short, tall, image))
+    lines = _join_boxes(
+        boxes, lambda shorter, taller: _are_words_of_one_line(shorter, taller, image)
+    )
     return _join_boxes(lines, _is_suffix)
 
 
@@ -38,7 +43,7 @@ def _join_boxes(
     """Join the boxes for which `is_pair(shorter, taller)` holds."""
 
     def is_linked(first: TextBox, second: TextBox) -> bool:
-        return is_pair(*sorted((first.rectangle, second.rectangle), key=lambda item: item.height))
+        return is_pair(*sorted((first.rectangle, second.rectangle), key=lambda box: box.height))
 
     joined = []
     for line in cluster_items(boxes, is_linked):
@@ -47,24 +52,24 @@ def _join_boxes(
     return joined
 
 
-def _are_words_of_one_line(short: Rectangle, tall: Rectangle, image: MatLike) -> bool:
+def _are_words_of_one_line(shorter: Rectangle, taller: Rectangle, image: MatLike) -> bool:
     return (
-        short.height > MIN_SAME_FONT_HEIGHT_RATIO * tall.height
-        and short.measure_overlap_y(tall) > MIN_OVERLAP_Y * short.height
-        and -short.measure_overlap_x(tall) < MAX_GAP * tall.height
-        and not _has_divider(short, tall, image)
+        shorter.height > MIN_SAME_FONT_HEIGHT_RATIO * taller.height
+        and shorter.measure_overlap_y(taller) > MIN_OVERLAP_Y * shorter.height
+        and -shorter.measure_overlap_x(taller) < MAX_GAP * taller.height
+        and not _has_divider(shorter, taller, image)
     )
 
 
-def _is_suffix(short: Rectangle, tall: Rectangle) -> bool:
+def _is_suffix(shorter: Rectangle, taller: Rectangle) -> bool:
     # A word beside a lone numeral is its unit, which the recognizer would skip.
-    is_unit = tall.aspect_ratio < MIN_WORD_ASPECT_RATIO < short.aspect_ratio
+    is_unit = taller.aspect_ratio < MIN_WORD_ASPECT_RATIO < shorter.aspect_ratio
     return (
         not is_unit
-        and short.aspect_ratio < MAX_SUFFIX_ASPECT_RATIO
-        and MIN_SUFFIX_HEIGHT_RATIO < short.height / tall.height <= MIN_SAME_FONT_HEIGHT_RATIO
-        and short.measure_overlap_y(tall) > MIN_OVERLAP_Y * short.height
-        and tall.left < short.left < tall.right + MAX_SUFFIX_GAP * tall.height
+        and shorter.aspect_ratio < MAX_SUFFIX_ASPECT_RATIO
+        and MIN_SUFFIX_HEIGHT_RATIO < shorter.height / taller.height <= MIN_SAME_FONT_HEIGHT_RATIO
+        and shorter.measure_overlap_y(taller) > MIN_OVERLAP_Y * shorter.height
+        and taller.left < shorter.left < taller.right + MAX_SUFFIX_GAP * taller.height
     )
 
 
@@ -90,9 +95,11 @@ def _has_divider(first: Rectangle, second: Rectangle, image: MatLike) -> bool:
     # The boxes' margins may cover the divider.
     width = max(0, right.left - left.right) + line.height / 4
     center = ((left.right + right.left) / 2, line.center_y)
-    gap = cv2.getRectSubPix(image, (round(width) + 3, round(2.2 * line.height) + 1), center)
+    height = DIVIDER_SEARCH_HEIGHT * line.height
+    # The difference across a pixel needs that pixel and one on each side.
+    gap = cv2.getRectSubPix(image, (round(width) + 3, math.ceil(height)), center)
     contrast = cv2.absdiff(gap[:, 2:], gap[:, :-2]).max(axis=2)
     # Dilation tolerates a divider that leans by a pixel.
     contrast = cv2.dilate(contrast, np.ones((1, 3), np.uint8))
-    edges = cv2.erode(contrast, np.ones((round(line.height) + 1, 1), np.uint8), borderValue=0)
+    edges = cv2.erode(contrast, np.ones((math.ceil(line.height), 1), np.uint8), borderValue=0)
     return bool(edges.max() > MIN_DIVIDER_CONTRAST)

@@ -1,11 +1,11 @@
-"""The first look at a photo: finds enough of a parking sign to locate the pole."""
+"""Scans a photo for enough of a parking sign to locate the pole."""
 
 from cv2.typing import MatLike
 
 from curbsight.vision.content import Phrase
 from curbsight.vision.geometry import Rectangle, TextBox, enclose_points
-from curbsight.vision.ocr import OcrEngine
-from curbsight.vision.panel_detection import find_panel_rectangles
+from curbsight.vision.ocr.engine import OcrEngine
+from curbsight.vision.panels.detection import find_panel_rectangles
 from curbsight.vision.symbols.detector import SymbolDetector
 from curbsight.vision.warping import get_image_bounds, warp_quadrilateral
 
@@ -51,7 +51,7 @@ def _get_center(photo: MatLike) -> Rectangle:
 
 
 def _build_placeholder(panel: Rectangle) -> Phrase:
-    """Stand in for the text of a sign that has only symbols, or is legible only when rectified."""
+    """Return a phrase of score 0 that locates a sign whose text is absent or not yet legible."""
     center = Rectangle(panel.center_x, panel.center_y, panel.center_x, panel.center_y)
     line = center.add_margin(
         panel.width * TYPICAL_LINE_WIDTH / 2, panel.width * TYPICAL_LINE_HEIGHT / 2

@@ -1,4 +1,4 @@
-from curbsight.vision.pole_selection import select_pole_panels, select_pole_phrases
+from curbsight.vision.pole.selection import select_pole_panels, select_pole_phrases
 from tests.vision.builders import build_panel, build_phrase
 
 

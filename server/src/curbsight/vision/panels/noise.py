@@ -2,9 +2,9 @@
 
 from collections.abc import Sequence
 
-from curbsight.vision.arrows import ARROW_KINDS
 from curbsight.vision.content import Phrase
 from curbsight.vision.geometry import Rectangle
+from curbsight.vision.panels.arrows import ARROW_KINDS
 from curbsight.vision.symbols.detector import DetectedSymbol
 
 # In sign widths. No rule is printed smaller than the first; makers' marks reach the second.
@@ -14,14 +14,15 @@ MIN_PHRASE_SCORE = 0.5
 # Bolts, stains and parts of symbols read as up to two characters.
 MAX_MARK_LENGTH = 2
 MIN_MARK_SCORE = 0.88
+MAX_LETTER_ASPECT_RATIO = 2
 # A doubtful arrow is kept, so that it lowers the confidence. A false pictogram would add a rule.
 MIN_ARROW_SCORE = 0.4
 MIN_PICTOGRAM_SCORE = 0.5
 # Without parking text beside it, a weaker symbol is more likely a logo.
 MIN_LONE_SYMBOL_SCORE = 0.8
-# Where text and a symbol claim the same pixels, the one with this score is trusted.
+# Where text and a symbol overlap, the one with this score is trusted.
 TRUSTED_SCORE = 0.9
-# The fraction of an element that another must cover for both to claim the same pixels.
+# The fraction of an element that another must cover for the two to conflict.
 MIN_CONFLICT_COVERAGE = 0.6
 # Higher, since a text box may overlap most of an arrow that is printed next to it.
 MIN_LETTER_COVERAGE = 0.85
@@ -30,7 +31,9 @@ MIN_LETTER_COVERAGE = 0.85
 def is_noise_box(box: Rectangle, symbols: Sequence[DetectedSymbol], sign_width: float) -> bool:
     """Detect unreadably small print and the letter of a pictogram, before they are read."""
     pictograms = [symbol for symbol in symbols if symbol.kind not in ARROW_KINDS]
-    is_pictogram_letter = box.aspect_ratio < MAX_MARK_LENGTH and _is_on_symbol(box, pictograms)
+    is_pictogram_letter = box.aspect_ratio < MAX_LETTER_ASPECT_RATIO and _is_on_symbol(
+        box, pictograms
+    )
     return is_pictogram_letter or box.height < MIN_RULE_TEXT_HEIGHT * sign_width
 
 

@@ -1,7 +1,7 @@
 from curbsight.signs.panel import SymbolKind
 from curbsight.signs.reading import WARNING_THRESHOLD
-from curbsight.vision.arrows import flag_doubtful_arrows
 from curbsight.vision.geometry import Rectangle
+from curbsight.vision.panels.arrows import flag_doubtful_arrows
 from curbsight.vision.symbols.detector import DetectedSymbol
 from tests.vision.builders import build_phrase
 

@@ -69,6 +69,7 @@ def _fit_box(core_points: Points, pixel_size: Points) -> TextBox:
     x, y = core_points.T
     pixel_width, pixel_height = pixel_size
     offsets_x = x - (x.min() + x.max()) / 2
+    # A pixel's own variance is width² / 12, which keeps a core of one column finite.
     slope = float(np.mean(offsets_x * (y - y.mean())) / (x.var() + pixel_width**2 / 12))
     if np.ptp(x) < MIN_SLOPED_ASPECT_RATIO * np.ptp(y - slope * offsets_x):
         slope = 0

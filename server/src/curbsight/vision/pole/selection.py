@@ -15,13 +15,18 @@ MAX_PANEL_WIDTH_RATIO = 2.6
 # In widths of the narrower panel.
 MIN_STACKED_OVERLAP = 0.3
 MAX_SIDE_BY_SIDE_GAP = 0.25
-# Bounds the time spent on a wall of signs. The busiest real pole has about 10 panels.
-MAX_CANDIDATE_COUNT = 20
+# Fewer parking words also occur on shop fronts.
+MIN_SIGN_WORD_COUNT = 2
+# These bound the processing time. The largest real pole has 10 panels and 35 parking phrases.
+MAX_CANDIDATE_COUNT = 14
+MAX_PARKING_PHRASE_COUNT = 48
 
 
 def select_pole_phrases(phrases: Iterable[Phrase]) -> list[Phrase]:
     """Return the cluster of `phrases` with the most and the largest parking text."""
     parking_phrases = [phrase for phrase in phrases if phrase.parking_word_count]
+    if len(parking_phrases) > MAX_PARKING_PHRASE_COUNT:
+        return []
     return max(
         cluster_items(parking_phrases, _are_phrases_near),
         key=lambda cluster: sum(
@@ -32,7 +37,7 @@ def select_pole_phrases(phrases: Iterable[Phrase]) -> list[Phrase]:
 
 
 def select_candidate_panels(panels: Sequence[PanelContent]) -> list[PanelContent]:
-    """Return the `panels` that are worth reading: known parking signs and their neighbors."""
+    """Return the `panels` to read: known parking signs and their neighbors."""
     signs = [panel for panel in panels if _is_parking_sign(panel)]
     candidates = [
         panel for panel in panels if any(_are_on_same_pole(panel, sign) for sign in signs)
@@ -56,12 +61,12 @@ def _is_parking_sign(panel: PanelContent) -> bool:
 
 
 def _are_on_same_pole(first: PanelContent, second: PanelContent) -> bool:
-    narrow, wide = sorted((first.rectangle, second.rectangle), key=lambda item: item.width)
+    narrow, wide = sorted((first.rectangle, second.rectangle), key=lambda panel: panel.width)
     overlap = narrow.measure_overlap_x(wide) / narrow.width
     is_stacked = overlap > MIN_STACKED_OVERLAP
     is_side_by_side = overlap > -MAX_SIDE_BY_SIDE_GAP and narrow.shares_row(wide)
     # A sign's rectangle may be too wide, since it includes background.
-    are_signs = min(first.parking_word_count, second.parking_word_count) > 1
+    are_signs = min(first.parking_word_count, second.parking_word_count) >= MIN_SIGN_WORD_COUNT
     are_alike = are_signs or wide.width < MAX_PANEL_WIDTH_RATIO * narrow.width
     return are_alike and (is_stacked or is_side_by_side)
 

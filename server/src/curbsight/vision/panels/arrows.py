@@ -6,7 +6,7 @@ from dataclasses import replace
 from curbsight.signs.panel import SymbolKind
 from curbsight.vision.content import DOUBTFUL_SCORE, PanelContent, Phrase
 from curbsight.vision.geometry import Rectangle, enclose_points
-from curbsight.vision.rectification import PoleView
+from curbsight.vision.pole.rectification import PoleView
 from curbsight.vision.symbols.detector import DetectedSymbol, SymbolDetector
 from curbsight.vision.warping import warp_quadrilateral
 
@@ -17,8 +17,9 @@ SEARCH_SCALE = 2
 SEARCH_MARGIN = 20
 # In view pixels. A larger rectangle is mostly background, or already shows its arrows large.
 MAX_SEARCH_AREA = 300_000
-MIN_SEARCHED_SCORE = 0.5
+# The margin shows parts of the neighboring signs, whose arrows must not count.
 MIN_PANEL_COVERAGE = 0.9
+MIN_SEARCHED_SCORE = 0.5
 # A double arrow that is misread as single frees the other side of the pole.
 MIN_TRUSTED_SINGLE_ARROW_SCORE = 0.8
 # An arrow this short is a head without a shaft. Such heads flank a line of text in pairs.

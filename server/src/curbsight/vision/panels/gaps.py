@@ -14,7 +14,7 @@ from curbsight.vision.geometry import Rectangle
 # In panel widths. A lower band is a margin or the space between two lines.
 MIN_GAP_HEIGHT = 0.13
 # In panel widths; keeps the panel's border out of the contrast measurement.
-BORDER_WIDTH = 0.15
+SIDE_MARGIN = 0.15
 # The mean difference, of 255, between neighboring pixels in a row that crosses characters.
 MIN_PRINT_CONTRAST = 4
 
@@ -36,7 +36,7 @@ def find_printed_gaps(
 
 
 def _has_print(image: MatLike, gap: Rectangle) -> bool:
-    size = (round(gap.width * (1 - 2 * BORDER_WIDTH)), round(gap.height))
+    size = (round(gap.width * (1 - 2 * SIDE_MARGIN)), round(gap.height))
     band = cv2.getRectSubPix(image, size, (gap.center_x, gap.center_y))
     row_contrasts = cv2.absdiff(band[:, 1:], band[:, :-1]).mean(axis=(1, 2))
     return bool(row_contrasts.max() > MIN_PRINT_CONTRAST)

@@ -1,7 +1,7 @@
 import pytest
 
 from curbsight.vision.geometry import Rectangle, TextBox
-from curbsight.vision.line_assembly import join_fragments
+from curbsight.vision.panels.line_assembly import join_fragments
 from tests.vision.builders import build_blank_image
 
 

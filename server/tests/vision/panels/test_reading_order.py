@@ -1,4 +1,4 @@
-from curbsight.vision.reading_order import order_elements
+from curbsight.vision.panels.reading_order import order_elements
 from tests.vision.builders import build_phrase, list_texts
 
 

@@ -1,5 +1,5 @@
-from curbsight.vision.gaps import find_printed_gaps
 from curbsight.vision.geometry import Rectangle
+from curbsight.vision.panels.gaps import find_printed_gaps
 from tests.vision.builders import build_blank_image
 
 PANEL = Rectangle(0, 0, 200, 200)

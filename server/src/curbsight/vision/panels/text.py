@@ -3,14 +3,14 @@
 from collections.abc import Sequence
 
 from curbsight.vision.content import PanelContent, Phrase
-from curbsight.vision.gaps import find_printed_gaps
 from curbsight.vision.geometry import Rectangle, TextBox
-from curbsight.vision.line_assembly import join_fragments
-from curbsight.vision.noise import is_noise_box, remove_noise_phrases, remove_noise_symbols
-from curbsight.vision.numerals import attach_numerals
-from curbsight.vision.ocr import OcrEngine
-from curbsight.vision.panel_assignment import group_by_panel
-from curbsight.vision.rectification import PoleView
+from curbsight.vision.ocr.engine import OcrEngine
+from curbsight.vision.panels.assignment import group_by_panel
+from curbsight.vision.panels.gaps import find_printed_gaps
+from curbsight.vision.panels.line_assembly import join_fragments
+from curbsight.vision.panels.noise import is_noise_box, remove_noise_phrases, remove_noise_symbols
+from curbsight.vision.panels.numerals import attach_numerals
+from curbsight.vision.pole.rectification import PoleView
 
 # In pixels of the view. The detector misses text that touches the edge of its input.
 SEARCH_MARGIN = 14
@@ -75,8 +75,9 @@ def _is_missed(scanned: Phrase, panel: PanelContent, boxes: Sequence[TextBox]) -
         for box in boxes
         if box.rectangle.height < MAX_SAME_LINE_HEIGHT_RATIO * line.height
     )
+    is_placeholder = scanned.score == 0
     return (
-        scanned.score > 0
+        not is_placeholder
         and detected_coverage < MIN_DETECTED_COVERAGE
         and panel.rectangle.measure_coverage(line) > MIN_SCANNED_COVERAGE
     )

@@ -1,4 +1,4 @@
-from curbsight.vision.truncation import is_cut_off
+from curbsight.vision.panels.truncation import is_cut_off
 from tests.vision.builders import build_blank_image, build_identity_view, build_panel, build_phrase
 
 VIEW = build_identity_view(build_blank_image(400, 400))
@@ -17,6 +17,12 @@ def test_sign_that_fills_the_photo_is_whole():
 
 def test_sign_whose_text_crosses_the_edge_is_cut_off():
     sign = build_panel((100, 200, 300, 405), build_phrase("8AM-6PM", (110, 380, 290, 420)))
+
+    assert is_cut_off(sign, [sign], VIEW)
+
+
+def test_sign_whose_last_line_touches_the_bottom_edge_is_cut_off():
+    sign = build_panel((100, 200, 300, 398), build_phrase("7AM-9AM", (110, 355, 290, 395)))
 
     assert is_cut_off(sign, [sign], VIEW)
 

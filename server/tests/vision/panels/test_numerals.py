@@ -4,8 +4,8 @@ from PIL import Image, ImageDraw
 
 from curbsight.parser.relevance import count_parking_words
 from curbsight.vision.geometry import Rectangle
-from curbsight.vision.numerals import attach_numerals
-from curbsight.vision.ocr import OcrEngine
+from curbsight.vision.ocr.engine import OcrEngine
+from curbsight.vision.panels.numerals import attach_numerals
 from tests.vision.builders import build_identity_view, build_phrase, list_texts
 
 PANEL = Rectangle(0, 0, 240, 200)

@@ -11,7 +11,7 @@ from cv2.typing import MatLike
 from curbsight.signs.panel import Box
 from curbsight.vision.content import Phrase
 from curbsight.vision.geometry import Points, Rectangle, enclose_points
-from curbsight.vision.perspective import estimate_homography
+from curbsight.vision.pole.perspective import estimate_homography
 from curbsight.vision.warping import (
     Homography,
     get_image_bounds,

@@ -1,6 +1,6 @@
 from curbsight.signs.panel import SymbolKind
 from curbsight.vision.geometry import Rectangle
-from curbsight.vision.noise import remove_noise_phrases, remove_noise_symbols
+from curbsight.vision.panels.noise import remove_noise_phrases, remove_noise_symbols
 from curbsight.vision.symbols.detector import DetectedSymbol
 from tests.vision.builders import build_phrase
 
@@ -45,4 +45,4 @@ def test_doubtful_symbol_inside_a_clear_word_is_removed():
 def test_doubtful_arrow_is_kept():
     arrow = DetectedSymbol(SymbolKind.LEFT_ARROW, 0.45, SYMBOL_RECTANGLE)
 
-    assert remove_noise_symbols([arrow], []) == [arrow]
+    assert remove_noise_symbols([arrow], [build_phrase("NO PARKING", (0, 60, 200, 100))]) == [arrow]

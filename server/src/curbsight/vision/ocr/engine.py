@@ -9,12 +9,16 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-from curbsight.vision.consensus import MIN_SINGLE_READING_SCORE, choose_reading, is_settled
 from curbsight.vision.content import Phrase
 from curbsight.vision.geometry import Rectangle, TextBox
-from curbsight.vision.rectification import PoleView
-from curbsight.vision.text_detection import TextDetector, get_input_size
-from curbsight.vision.text_recognition import TextRecognizer, crop_line
+from curbsight.vision.ocr.consensus import (
+    MIN_SINGLE_RECOGNITION_SCORE,
+    choose_recognition,
+    has_consensus,
+)
+from curbsight.vision.ocr.detection import TextDetector, get_input_size
+from curbsight.vision.ocr.recognition import TextRecognizer, crop_line
+from curbsight.vision.pole.rectification import PoleView
 from curbsight.vision.warping import warp_quadrilateral
 
 # Returns how many words of a line are typical of parking signs.
@@ -29,13 +33,14 @@ MAX_PANEL_PIXEL_COUNT = 350_000
 # The range between these percentiles is stretched, but a blank area's noise is not amplified.
 CONTRAST_PERCENTILES = (2, 98)
 MIN_CONTRAST_RANGE = 40
-# The (horizontal stretch, side margin in box heights) of each successive reading of a line.
+CONTRAST_SAMPLE_STEP = 4
+# The (horizontal stretch, side margin in box heights) of each successive recognition of a line.
 # Signs use condensed type, which the recognizer reads better when it is widened.
 CROP_VARIANTS = ((1.4, 0.15), (1.0, 0.0), (1.8, 0.1))
 # In box heights: two boxes hold the same text if no corner differs by more.
 MAX_SAME_BOX_OFFSET = 0.3
-# Bounds the time spent on a page of text. The busiest real pole has about 50 lines.
-MAX_SCANNED_LINE_COUNT = 60
+# Bounds the time spent on a page of text. The largest real pole has about 50 lines.
+MAX_LINE_COUNT = 60
 
 
 class OcrEngine:
@@ -47,11 +52,7 @@ class OcrEngine:
     def read_area(self, photo: MatLike, area: Rectangle, scale: float) -> list[Phrase]:
         """Read each line in `area` once, as it lies in `photo`. Lines are searched at `scale`."""
         image = warp_quadrilateral(photo, area.corners, *get_input_size(area, scale))
-        boxes = nlargest(
-            MAX_SCANNED_LINE_COUNT,
-            self._detector.detect_boxes(image, area),
-            key=lambda box: box.rectangle.area,
-        )
+        boxes = _limit_boxes(self._detector.detect_boxes(image, area))
         crops = [crop_line(photo, box.corners, box.rectangle.aspect_ratio) for box in boxes]
         return self._read_crops(crops, boxes)
 
@@ -64,22 +65,22 @@ class OcrEngine:
         )
         corners = view.map_to_photo(area.corners)
         image = warp_quadrilateral(view.photo, corners, *get_input_size(area, scale))
-        return self._detector.detect_boxes(_enhance_contrast(image), area)
+        return _limit_boxes(self._detector.detect_boxes(_enhance_contrast(image), area))
 
     def read_boxes(
         self, view: PoleView, boxes: Sequence[TextBox], scanned: Sequence[Phrase] = ()
     ) -> list[Phrase]:
-        """Read each box until its readings agree. A matching `scanned` phrase counts as one."""
-        readings = {
+        """Read each box until its recognitions agree. A matching `scanned` phrase counts as one."""
+        recognitions = {
             box: [replace(phrase, box=box) for phrase in scanned if _is_reusable(phrase, box)]
             for box in boxes
         }
         for stretch, margin in CROP_VARIANTS:
-            pending = [box for box in boxes if not is_settled(readings[box])]
+            pending = [box for box in boxes if not has_consensus(recognitions[box])]
             crops = [_crop_box(view, box, stretch, margin) for box in pending]
             for phrase in self._read_crops(crops, pending):
-                readings[phrase.box].append(phrase)
-        return [choose_reading(readings[box]) for box in boxes]
+                recognitions[phrase.box].append(phrase)
+        return [choose_recognition(recognitions[box]) for box in boxes]
 
     def _read_crops(self, crops: Sequence[MatLike], boxes: Sequence[TextBox]) -> list[Phrase]:
         phrases = []
@@ -90,11 +91,16 @@ class OcrEngine:
         return phrases
 
 
+def _limit_boxes(boxes: Sequence[TextBox]) -> list[TextBox]:
+    return nlargest(MAX_LINE_COUNT, boxes, key=lambda box: box.rectangle.area)
+
+
 def _enhance_contrast(image: MatLike) -> MatLike:
     # Faded red, green and blue are each darkest in another channel.
     red, green, blue = cv2.split(image)
     darkest = cv2.min(cv2.min(red, green), blue)
-    dark, light = np.percentile(darkest[::4, ::4], CONTRAST_PERCENTILES)
+    samples = darkest[::CONTRAST_SAMPLE_STEP, ::CONTRAST_SAMPLE_STEP]
+    dark, light = np.percentile(samples, CONTRAST_PERCENTILES)
     gain = 255 / max(light - dark, MIN_CONTRAST_RANGE)
     stretched = cv2.addWeighted(darkest, gain, darkest, 0, -dark * gain)
     return cv2.cvtColor(stretched, cv2.COLOR_GRAY2RGB)
@@ -109,6 +115,6 @@ def _crop_box(view: PoleView, box: TextBox, stretch: float, margin: float) -> Ma
 def _is_reusable(phrase: Phrase, box: TextBox) -> bool:
     offsets = np.abs(phrase.rectangle.corners - box.rectangle.corners)
     return (
-        phrase.score >= MIN_SINGLE_READING_SCORE
+        phrase.score >= MIN_SINGLE_RECOGNITION_SCORE
         and offsets.max() < MAX_SAME_BOX_OFFSET * box.rectangle.height
     )

@@ -1,0 +1,1 @@
+"""Finds and recognizes lines of text."""

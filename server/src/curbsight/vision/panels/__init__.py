@@ -1,0 +1,1 @@
+"""Divides the view of a pole into panels and reads each one."""

@@ -1,0 +1,1 @@
+"""Locates the subject pole in a photo and builds its front view."""
