@@ -27,6 +27,12 @@ def test_sign_whose_last_line_touches_the_bottom_edge_is_cut_off():
     assert is_cut_off(sign, [sign], VIEW)
 
 
+def test_sign_whose_lines_end_at_the_side_edge_is_cut_off():
+    sign = build_panel((250, 100, 405, 300), build_phrase("MON & TH", (260, 150, 405, 190)))
+
+    assert is_cut_off(sign, [sign], VIEW)
+
+
 def test_end_of_a_plate_above_the_sign_is_cut_off():
     plate_end = build_panel((100, -5, 300, 60))
 

@@ -41,6 +41,8 @@ CROP_VARIANTS = ((1.4, 0.15), (1.0, 0.0), (1.8, 0.1))
 MAX_SAME_BOX_OFFSET = 0.3
 # Bounds the time spent on a page of text. The largest real pole has about 50 lines.
 MAX_LINE_COUNT = 60
+# A longer line has over 55 characters, and belongs to a document.
+MAX_LINE_ASPECT_RATIO = 22
 
 
 class OcrEngine:
@@ -92,7 +94,8 @@ class OcrEngine:
 
 
 def _limit_boxes(boxes: Sequence[TextBox]) -> list[TextBox]:
-    return nlargest(MAX_LINE_COUNT, boxes, key=lambda box: box.rectangle.area)
+    sign_lines = [box for box in boxes if box.rectangle.aspect_ratio < MAX_LINE_ASPECT_RATIO]
+    return nlargest(MAX_LINE_COUNT, sign_lines, key=lambda box: box.rectangle.area)
 
 
 def _enhance_contrast(image: MatLike) -> MatLike:

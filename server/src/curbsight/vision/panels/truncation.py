@@ -1,6 +1,7 @@
 """Detects panels that continue beyond the photo's edge."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 import numpy as np
 
@@ -14,6 +15,8 @@ GRID_SIZE = 12
 MIN_PANEL_VISIBILITY = 0.96
 # A text box has a margin, so its characters are whole while this much of it is in the photo.
 MIN_TEXT_VISIBILITY = 0.7
+# In line heights, at each end of a box. A line that lost its end has no margin in the photo.
+TEXT_MARGIN = 0.25
 # In line heights. A whole sign shows at least this much margin and border below its last line.
 MIN_BOTTOM_CLEARANCE = 0.4
 # A short plate whose text all scores higher, such as a zone number, is whole.
@@ -28,7 +31,8 @@ MIN_STUB_OVERLAP = 0.75
 
 def is_cut_off(panel: PanelContent, panels: Sequence[PanelContent], view: PoleView) -> bool:
     """Return whether the photo's edge cuts the text of `panel`, or leaves only a stub of it."""
-    if _ends_at_bottom_edge(panel, view):
+    lines = [phrase.rectangle for phrase in panel.phrases if phrase.parking_word_count]
+    if any(_is_line_cut(line, view) or _ends_at_bottom_edge(line, panel, view) for line in lines):
         return True
     if _measure_visibility(panel.rectangle, view) > MIN_PANEL_VISIBILITY:
         return False
@@ -41,19 +45,17 @@ def is_cut_off(panel: PanelContent, panels: Sequence[PanelContent], view: PoleVi
         score = min((phrase.score for phrase in panel.phrases), default=0)
         return bool(neighbors) and score < MIN_WHOLE_TEXT_SCORE
     # The parser notices a lost heading, but not lines that are lost from the bottom.
-    is_lower_stub = any(panel.rectangle.top > neighbor.center_y for neighbor in neighbors)
-    return is_lower_stub or any(
-        _measure_visibility(phrase.rectangle, view) < MIN_TEXT_VISIBILITY
-        for phrase in panel.phrases
-    )
+    return any(panel.rectangle.top > neighbor.center_y for neighbor in neighbors)
 
 
-def _ends_at_bottom_edge(panel: PanelContent, view: PoleView) -> bool:
-    """Return whether the photo ends directly below the last line, so that more may follow."""
-    lines = [phrase.rectangle for phrase in panel.phrases if phrase.parking_word_count]
-    if not lines:
-        return False
-    line = max(lines, key=lambda rectangle: rectangle.bottom)
+def _is_line_cut(line: Rectangle, view: PoleView) -> bool:
+    margin = TEXT_MARGIN * line.height
+    parts = (line, replace(line, right=line.left + margin), replace(line, left=line.right - margin))
+    return any(_measure_visibility(part, view) < MIN_TEXT_VISIBILITY for part in parts)
+
+
+def _ends_at_bottom_edge(line: Rectangle, panel: PanelContent, view: PoleView) -> bool:
+    """Return whether the photo ends directly below `line`, so that more lines may follow."""
     clearance = MIN_BOTTOM_CLEARANCE * line.height
     band = Rectangle(line.left, line.bottom, line.right, line.bottom + 2 * clearance)
     is_last_element = all(symbol.rectangle.center_y < line.top for symbol in panel.symbols)

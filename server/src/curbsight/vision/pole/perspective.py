@@ -22,6 +22,8 @@ BASELINE_SLOPES = np.linspace(-1.1, 1.1, 111)
 UPRIGHT_SLOPES = np.linspace(-0.7, 0.7, 71)
 # The change of slope across the photo's longer side, up to what a phone's wide lens produces.
 CANDIDATE_CONVERGENCES = np.linspace(-1.8, 1.8, 37)
+# Text is certainly on the sign, while an edge may belong to a brick wall behind it.
+BASELINE_WEIGHT = 2
 MAX_SEGMENT_SLOPE = 1.3
 SLOPE_TOLERANCE = 0.04
 # Breaks ties towards parallel lines, since a small sign cannot show its convergence.
@@ -43,7 +45,7 @@ def estimate_homography(photo: MatLike, boxes: Sequence[TextBox], line_width: fl
     baselines = (corners[has_slope].reshape(-1, 2, 2) - center) / photo_length
 
     slope_x, convergence_x = _fit_vanishing_point(
-        np.concatenate([edges, baselines]), BASELINE_SLOPES
+        np.concatenate([edges, *[baselines] * BASELINE_WEIGHT]), BASELINE_SLOPES
     )
     slope_y, convergence_y = _fit_vanishing_point(edges[..., ::-1], UPRIGHT_SLOPES)
     # The first two columns are the vanishing points of the plane's x and y axes.

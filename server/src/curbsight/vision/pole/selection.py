@@ -17,15 +17,15 @@ MIN_STACKED_OVERLAP = 0.3
 MAX_SIDE_BY_SIDE_GAP = 0.25
 # Fewer parking words also occur on shop fronts.
 MIN_SIGN_WORD_COUNT = 2
-# These bound the processing time. The largest real pole has 10 panels and 35 parking phrases.
+# These bound the processing time. The largest real pole has 10 panels and about 300 characters.
 MAX_CANDIDATE_COUNT = 14
-MAX_PARKING_PHRASE_COUNT = 48
+MAX_PARKING_TEXT_LENGTH = 600
 
 
 def select_pole_phrases(phrases: Iterable[Phrase]) -> list[Phrase]:
     """Return the cluster of `phrases` with the most and the largest parking text."""
     parking_phrases = [phrase for phrase in phrases if phrase.parking_word_count]
-    if len(parking_phrases) > MAX_PARKING_PHRASE_COUNT:
+    if sum(len(phrase.text) for phrase in parking_phrases) > MAX_PARKING_TEXT_LENGTH:
         return []
     return max(
         cluster_items(parking_phrases, _are_phrases_near),
