@@ -4,8 +4,7 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from curbsight.parser.tokens import Token
-from curbsight.parser.windows import Window
-from curbsight.signs.rule import MINUTES_PER_DAY, Side
+from curbsight.signs.rule import MINUTES_PER_DAY, Side, Window
 
 
 class Heading(Enum):

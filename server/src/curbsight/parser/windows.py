@@ -2,29 +2,15 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
-from curbsight.signs.rule import ALL_DAYS, MINUTES_PER_DAY
+from curbsight.signs.rule import ALL_DAYS, MINUTES_PER_DAY, Window
 
 MINUTES_PER_WEEK = len(ALL_DAYS) * MINUTES_PER_DAY
 ALL_DATES = tuple(range(1, 32))
 
 # Start and end in minutes after Sunday 00:00. The end may lie in the next week.
 WeekInterval = tuple[int, int]
-
-
-@dataclass(frozen=True, kw_only=True)
-class Window:
-    """The fields of a Rule that say when it applies."""
-
-    days: tuple[int, ...] = ALL_DAYS
-    start_minute: int = 0
-    end_minute: int = MINUTES_PER_DAY
-    weeks_of_month: tuple[int, ...] = ()
-    days_of_month: tuple[int, ...] = ()
-    start_date: str | None = None
-    end_date: str | None = None
-    includes_holidays: bool = False
 
 
 def measure_duration(start_minute: int, end_minute: int) -> int:

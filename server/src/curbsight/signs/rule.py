@@ -31,11 +31,9 @@ class Side(StrEnum):
 
 
 @dataclass(frozen=True, kw_only=True)
-class Rule:
-    """What a sign means for a private car. The defaults apply at all times, on both sides."""
+class Window:
+    """When a rule applies. The defaults mean all times."""
 
-    kind: RuleKind
-    side: Side = Side.BOTH
     # The days on which the window starts.
     days: tuple[int, ...] = ALL_DAYS
     # Wall-clock minutes after midnight; the start is inclusive and the end exclusive.
@@ -51,6 +49,14 @@ class Rule:
     end_date: str | None = None
     # Whether the window also starts on public holidays that are not in `days`.
     includes_holidays: bool = False
+
+
+@dataclass(frozen=True, kw_only=True)
+class Rule(Window):
+    """What a sign means for a private car during one window."""
+
+    kind: RuleKind
+    side: Side = Side.BOTH
     max_minutes: int | None = None
     # Holders of a permit for any of these zones are exempt.
     permit_zones: tuple[str, ...] = ()

@@ -7,8 +7,7 @@ from curbsight.parser.clauses import Arrow, Condition
 from curbsight.parser.semantics.regulation import Regulation
 from curbsight.parser.semantics.schedule import build_windows
 from curbsight.parser.semantics.sign import Sign
-from curbsight.parser.windows import Window
-from curbsight.signs.rule import RuleKind, Side
+from curbsight.signs.rule import RuleKind, Side, Window
 
 
 def has_conflict(signs: Sequence[Sign]) -> bool:

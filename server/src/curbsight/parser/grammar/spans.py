@@ -6,8 +6,8 @@ from curbsight.parser.grammar.dates import parse_days_of_month
 from curbsight.parser.grammar.days import parse_weekday
 from curbsight.parser.grammar.times import parse_time
 from curbsight.parser.vocabulary import LINK_KINDS, TokenKind
-from curbsight.parser.windows import MINUTES_PER_WEEK, Window, build_daily_windows
-from curbsight.signs.rule import MINUTES_PER_DAY
+from curbsight.parser.windows import MINUTES_PER_WEEK, build_daily_windows
+from curbsight.signs.rule import MINUTES_PER_DAY, Window
 
 
 def parse_weekly_span(cursor: Cursor) -> Span | None:

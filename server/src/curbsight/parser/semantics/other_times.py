@@ -6,8 +6,8 @@ from curbsight.parser.clauses import Condition
 from curbsight.parser.semantics.regulation import Regulation
 from curbsight.parser.semantics.schedule import build_windows
 from curbsight.parser.semantics.sign import Sign
-from curbsight.parser.windows import Window, invert_windows
-from curbsight.signs.rule import Side
+from curbsight.parser.windows import invert_windows
+from curbsight.signs.rule import Side, Window
 
 
 def find_other_times(

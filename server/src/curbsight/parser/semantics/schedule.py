@@ -17,8 +17,8 @@ from curbsight.parser.clauses import (
     TimeRange,
 )
 from curbsight.parser.semantics.regulation import Regulation
-from curbsight.parser.windows import Window, invert_windows
-from curbsight.signs.rule import ALL_DAYS
+from curbsight.parser.windows import invert_windows
+from curbsight.signs.rule import ALL_DAYS, Window
 
 
 def build_windows(regulation: Regulation) -> tuple[Window, ...]:
