@@ -79,6 +79,8 @@ class DateRange:
     # Both None for YEAR ROUND.
     start_date: str | None
     end_date: str | None
+    # Whether numeric dates may have the day first, as in the UK and Australia.
+    is_ambiguous: bool = False
 
 
 @dataclass(frozen=True)

@@ -4,6 +4,7 @@ from itertools import dropwhile, pairwise, permutations
 
 from curbsight.parser.clauses import (
     ANY_TIME,
+    DateRange,
     Days,
     Marker,
     Remark,
@@ -86,7 +87,7 @@ def _has_lost_heading(regulation: Regulation) -> bool:
 
 def _has_ambiguous_clause(regulation: Regulation) -> bool:
     return any(
-        isinstance(clause, TimeRange | TimeLimit | Days) and clause.is_ambiguous
+        isinstance(clause, TimeRange | TimeLimit | Days | DateRange) and clause.is_ambiguous
         for clause in regulation.clauses
     )
 

@@ -50,7 +50,9 @@ def parse_date_range(cursor: Cursor) -> DateRange | None:
     if start is None:
         return None
     if end := cursor.try_parse(lambda cursor: _parse_range_end(cursor, start)):
-        return _build_range(start, end)
+        date_range = _build_range(start, end)
+        is_ambiguous = is_numeric and _may_have_day_first(start, end)
+        return date_range and replace(date_range, is_ambiguous=is_ambiguous)
     # A date narrows a rule sharply, so a single one must be unmistakable: not the fraction 1/2,
     # the verb MAY, or one end of a range.
     is_complete = start.day and (start.year or not is_numeric)
@@ -138,6 +140,13 @@ def _parse_integer(cursor: Cursor) -> int | None:
         lambda token: token.text.isdigit() and len(token.text) <= _YEAR_LENGTH
     )
     return int(token.text) if token else None
+
+
+def _may_have_day_first(start: _PartialDate, end: _PartialDate) -> bool:
+    """Detect a range that is valid and shorter with the day first: 03/04 - 05/04."""
+    if not start.day or not end.day or max(start.day, end.day) > len(_MONTH_NAMES):
+        return False
+    return 0 <= end.day - start.day < abs(end.month - start.month)
 
 
 def _build_range(start: _PartialDate, end: _PartialDate) -> DateRange | None:
