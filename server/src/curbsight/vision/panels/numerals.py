@@ -8,7 +8,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
-from curbsight.vision.content import Phrase
+from curbsight.vision.content import DOUBTFUL_SCORE, Phrase
 from curbsight.vision.geometry import Rectangle, TextBox
 from curbsight.vision.ocr.engine import OcrEngine
 from curbsight.vision.pole.rectification import PoleView
@@ -23,7 +23,6 @@ MIN_UNIT_OFFSET = 0.05
 BORDER_WIDTH = 0.05
 # A numeral is one, two or three lines tall. In heights of the unit's box.
 NUMERAL_HEIGHTS = (1.3, 2, 2.8)
-MIN_SEARCHED_SCORE = 0.7
 
 
 def attach_numerals(
@@ -39,7 +38,7 @@ def attach_numerals(
             [
                 phrase
                 for phrase in engine.read_boxes(view, _list_search_boxes(panel, unit, phrases))
-                if phrase.score >= MIN_SEARCHED_SCORE
+                if phrase.score > DOUBTFUL_SCORE
             ]
         )
         if matches:
@@ -76,6 +75,7 @@ def _list_search_boxes(panel: Rectangle, unit: Phrase, phrases: Sequence[Phrase]
     boxes = []
     for height in NUMERAL_HEIGHTS:
         space = Rectangle(left, anchor.top, anchor.left, anchor.top + height * anchor.height)
+        # The space ends at the unit, or at a longer line below it.
         right = min(
             phrase.rectangle.left
             for phrase in phrases
