@@ -34,6 +34,7 @@ def test_irrelevant_text_gives_no_warning(text):
         pytest.param("3P 9AM-5PM PERMIT HOLDERS AREA 61", id="permit neither exempt nor required"),
         pytest.param("NO PARKING 6-8AM 3PM-", id="half a time range"),
         pytest.param("NO PARKING 6-8AM MON &", id="lost day"),
+        pytest.param("30 MINUTE", id="duration alone"),
         pytest.param("3P 9AM-3PM 3PM-7PM TOW ZONE", id="hours that touch"),
         pytest.param("NO PARKING 6-8AM MON\nAND MARKET DAYS", id="unknown additional days"),
         pytest.param("NO WAITING 01/02/31", id="British numeric dates"),

@@ -33,6 +33,7 @@ from tests.parser.helpers import (
         ("TUE, THU AND SAT", (TUESDAY, THURSDAY, SATURDAY)),
         ("TUE-THU-SAT", (TUESDAY, THURSDAY, SATURDAY)),
         ("MON THU", (MONDAY, THURSDAY)),
+        ("MON.THU.", (MONDAY, THURSDAY)),
         ("MON-WED & SAT", (MONDAY, TUESDAY, WEDNESDAY, SATURDAY)),
         ("EXCEPT SUNDAYS", MONDAY_TO_SATURDAY),
         ("EXCEPT ON WEEKENDS", MONDAY_TO_FRIDAY),

@@ -26,6 +26,7 @@ def parse_rules(text):
         pytest.param("STOPPING 3-7PM", "NO STOPPING 3-7PM", id="lost NO"),
         pytest.param("3P 9AM 5PM", "3P 9AM-5PM", id="lost dash between times"),
         pytest.param("3P MON FRI", "3P MON-FRI", id="lost dash between days"),
+        pytest.param("3P WED.SAT", "3P WED-SAT", id="dot for a dash"),
         pytest.param("3P NOV 15 MAR 31", "3P NOV 15 - MAR 31", id="lost dash between dates"),
         pytest.param("3P 9AM O 5PM", "3P 9AM TO 5PM", id="garbled TO"),
         pytest.param("3P 9AM I05PM", "3P 9AM TO 5PM", id="TO joined to the hour"),

@@ -90,6 +90,12 @@ def _has_lost_hours(sign: Sign) -> bool:
     return has_days_alone and (_has_corrected_word(sign) or _has_unexplained_text(sign))
 
 
+def _has_duration_alone(sign: Sign) -> bool:
+    """30 MINUTE with nothing after it has lost PARKING, or LOADING ZONE."""
+    duration_kinds = (TokenKind.NUMBER, TokenKind.HOUR, TokenKind.MINUTE)
+    return all(token.kind in duration_kinds for token in sign.tokens)
+
+
 def _has_unposted_hours(sign: Sign) -> bool:
     """NO OVERNIGHT PARKING leaves its hours to local law."""
     has_hours = any(regulation.has_type(TimeRange) for regulation in sign.regulations)
@@ -130,6 +136,7 @@ SERIOUS_SIGN_CHECKS = (
     _has_lost_day,
     _has_unread_addition,
     _has_lost_hours,
+    _has_duration_alone,
     _has_unposted_hours,
     _has_unclear_date_order,
     _has_unclear_permission,

@@ -21,13 +21,16 @@ def _restore_digits(match: re.Match[str]) -> str:
 
 _QUANTITY = r"((?<![A-Z])|(?<=TO))([0-9OIB]{1,2}(:[0-9O]{2})?|H)"
 _UNIT = r" ?(HOUR|MINUTE|(AM|PM|HRS?|MINS?)(TO|[^A-Z]|$))"
-# Repairs to numbers, which the vocabulary cannot correct. They apply in this order.
+_WEEKDAY = r"\b(?:MON|TUE|WED|THU|FRI|SAT|SUN)[A-Z]*"
+# Repairs to numbers and dots, which the vocabulary cannot correct. They apply in this order.
 _REPAIRS: tuple[tuple[str, str | Callable[[re.Match[str]], str]], ...] = (
     # The commonest lookalikes are digits wherever they touch a digit: 7:3O, I8:30.
     (r"(?<![A-Z])(?=[OIL]?[0-9])[0-9OIL]+([:.][0-9OIL]{2})?(?![A-Z])", _restore_digits),
     # .5 HOUR is 0.5 HOUR.
     (r"(?<!\S)\.(?=5 ?H)", "0."),
-    # A dot matters only between digits: 7.30 A.M.
+    # A short dash reads as a dot: WED.SAT. An abbreviation has one after both days.
+    (rf"({_WEEKDAY})\.(?={_WEEKDAY}\b(?!\.))", r"\1-"),
+    # Any other dot matters only between digits: 7.30 A.M.
     (r"(?<![0-9])\.|\.(?![0-9])", ""),
     # "7 P M" is 7PM, but "7P M-F" is not.
     (r"(?<=[0-9]) ?([AP]) M\b(?! ?- ?[A-Z])", r"\1M"),
