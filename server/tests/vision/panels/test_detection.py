@@ -16,7 +16,7 @@ def test_rectangle_includes_the_unmarked_margin(panel_map):
     assert find_panel_rectangles(panel_map) == [Rectangle(43, 43, 357, 357)]
 
 
-def test_speck_is_no_panel(panel_map):
+def test_small_region_is_no_panel(panel_map):
     panel_map[10:16, 10:16] = 1
 
     assert len(find_panel_rectangles(panel_map)) == 1

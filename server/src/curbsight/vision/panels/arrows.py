@@ -19,6 +19,7 @@ SEARCH_MARGIN = 20
 MAX_SEARCH_AREA = 300_000
 # The margin shows parts of the neighboring signs, whose arrows must not count.
 MIN_PANEL_COVERAGE = 0.9
+# Higher than noise.MIN_ARROW_SCORE, since the first search found no arrow here.
 MIN_SEARCHED_SCORE = 0.5
 # A double arrow that is misread as single frees the other side of the pole.
 MIN_TRUSTED_SINGLE_ARROW_SCORE = 0.8

@@ -12,6 +12,7 @@ from curbsight.vision.symbols.detector import SymbolDetection
 # In line widths. A narrower region is a post or a bracket; a wider one includes background.
 MIN_PANEL_WIDTH = 0.4
 MAX_PANEL_WIDTH = 2.5
+# A region is nested in another that covers this fraction of it.
 MIN_INSET_COVERAGE = 0.85
 # The columns of one panel are this many line widths apart, and share this much of their height.
 MAX_COLUMN_GAP = 0.1

@@ -7,7 +7,7 @@ from cv2.typing import MatLike
 from curbsight.vision.geometry import Rectangle
 
 MIN_PANEL_PROBABILITY = 0.6
-# (height, width) in pixels. Smaller specks, and narrower bridges between panels, are removed.
+# (height, width) in pixels. Smaller regions, and narrower links between panels, are removed.
 MIN_REGION_SHAPE = (11, 33)
 # A row or column that is filled less than this, relative to those on both sides of it, is a
 # boundary that the network marked only in part.

@@ -6,7 +6,7 @@ from curbsight.vision.content import PanelContent, Phrase
 from curbsight.vision.geometry import Rectangle, enclose_rectangles
 from curbsight.vision.ocr.consensus import MIN_RELIABLE_SCORE
 
-# One illegible line, or one stray parking word, is as likely a sticker or a shop front.
+# One illegible line, or one isolated parking word, is as likely a sticker or a shop front.
 MIN_ILLEGIBLE_LINE_COUNT = 2
 MIN_LOST_WORD_COUNT = 2
 

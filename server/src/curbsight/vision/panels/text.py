@@ -18,6 +18,7 @@ SEARCH_MARGIN = 14
 MIN_SCANNED_COVERAGE = 0.7
 # A box this much taller than a line belongs to a tall numeral, and its text may omit that line.
 MAX_SAME_LINE_HEIGHT_RATIO = 1.8
+# A scanned line that the detected boxes cover less was missed by the detector.
 MIN_DETECTED_COVERAGE = 0.5
 # In line widths. A wider rectangle includes background.
 MAX_SIGN_WIDTH = 1.5

@@ -21,16 +21,16 @@ TEXT_MARGIN = 0.25
 MIN_BOTTOM_CLEARANCE = 0.4
 # A short plate whose text all scores higher, such as a zone number, is whole.
 MIN_WHOLE_TEXT_SCORE = 0.9
-# In widths of the neighboring sign. A shorter stub may be a bracket; a longer one is a whole sign.
-MIN_STUB_LENGTH = 0.15
-MAX_STUB_LENGTH = 0.7
-MAX_STUB_GAP = 0.25
+# In widths of the neighboring sign. A shorter end may be a bracket; a longer one is a whole sign.
+MIN_PLATE_END_LENGTH = 0.15
+MAX_PLATE_END_LENGTH = 0.7
+MAX_PLATE_END_GAP = 0.25
 # Plates on one pole are about equally wide; a post or a bracket is narrower.
-MIN_STUB_OVERLAP = 0.75
+MIN_PLATE_END_OVERLAP = 0.75
 
 
 def is_cut_off(panel: PanelContent, panels: Sequence[PanelContent], view: PoleView) -> bool:
-    """Return whether the photo's edge cuts the text of `panel`, or leaves only a stub of it."""
+    """Return whether the photo's edge cuts the text of `panel`, or leaves only one end of it."""
     lines = [phrase.rectangle for phrase in panel.phrases if phrase.parking_word_count]
     if any(_is_line_cut(line, view) or _ends_at_bottom_edge(line, panel, view) for line in lines):
         return True
@@ -39,12 +39,12 @@ def is_cut_off(panel: PanelContent, panels: Sequence[PanelContent], view: PoleVi
     neighbors = [
         other.rectangle
         for other in panels
-        if other.parking_word_count and _is_stub(panel.rectangle, other.rectangle)
+        if other.parking_word_count and _is_plate_end(panel.rectangle, other.rectangle)
     ]
     if not panel.parking_word_count:
         score = min((phrase.score for phrase in panel.phrases), default=0)
         return bool(neighbors) and score < MIN_WHOLE_TEXT_SCORE
-    # The parser notices a lost heading, but not lines that are lost from the bottom.
+    # The parser detects a lost heading, but not lines that are lost from the bottom.
     return any(panel.rectangle.top > neighbor.center_y for neighbor in neighbors)
 
 
@@ -62,13 +62,13 @@ def _ends_at_bottom_edge(line: Rectangle, panel: PanelContent, view: PoleView) -
     return is_last_element and _measure_visibility(band, view) < 1 / 2
 
 
-def _is_stub(panel: Rectangle, sign: Rectangle) -> bool:
+def _is_plate_end(panel: Rectangle, sign: Rectangle) -> bool:
     """Return whether `panel` is the near end of a plate that is mounted next to `sign`."""
     overlaps = (panel.measure_overlap_x(sign), panel.measure_overlap_y(sign))
     return (
-        MIN_STUB_LENGTH < min(panel.width, panel.height) / sign.width < MAX_STUB_LENGTH
-        and abs(min(overlaps)) < MAX_STUB_GAP * sign.width
-        and max(overlaps) > MIN_STUB_OVERLAP * max(panel.width, sign.width)
+        MIN_PLATE_END_LENGTH < min(panel.width, panel.height) / sign.width < MAX_PLATE_END_LENGTH
+        and abs(min(overlaps)) < MAX_PLATE_END_GAP * sign.width
+        and max(overlaps) > MIN_PLATE_END_OVERLAP * max(panel.width, sign.width)
     )
 
 
