@@ -3,21 +3,11 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image, ImageChops, ImageStat
 
-from tests.support.photos import encode_image
+from tests.support.photos import TRANSPOSE_BY_ORIENTATION, encode_image
 from training.rendering.pole import render_pole
 
 # Out of 255. JPEG compression stays below it; a flipped or inverted sign is far above it.
 MAX_MEAN_PIXEL_DIFFERENCE = 3
-# How a camera stores the upright image under each EXIF orientation other than 1.
-TRANSPOSE_BY_ORIENTATION = {
-    2: Image.Transpose.FLIP_LEFT_RIGHT,
-    3: Image.Transpose.ROTATE_180,
-    4: Image.Transpose.FLIP_TOP_BOTTOM,
-    5: Image.Transpose.TRANSPOSE,
-    6: Image.Transpose.ROTATE_90,
-    7: Image.Transpose.TRANSVERSE,
-    8: Image.Transpose.ROTATE_270,
-}
 
 
 @pytest.fixture(scope="module")

@@ -3,6 +3,17 @@ from io import BytesIO
 
 from PIL import Image
 
+# How a camera stores the upright image under each EXIF orientation other than 1.
+TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_90,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_270,
+}
+
 
 def encode_image(image, image_format="JPEG", **options):
     output = BytesIO()
