@@ -13,7 +13,7 @@ import { SpotScreen } from '@/features/car-finder/components/spot-screen';
 import { useAllowLocation } from '@/features/car-finder/hooks/use-allow-location';
 import { useCarFinder } from '@/features/car-finder/hooks/use-car-finder';
 import { PaywallScreen } from '@/features/paywall/components/paywall-screen';
-import { useRootNavigation } from '@/navigation/routes';
+import { useScanAction } from '@/hooks/use-scan-action';
 
 export function FindCarPage(): ReactElement {
   const { isLocked, spotQuery } = useCarFinder();
@@ -42,7 +42,7 @@ export function FindCarPage(): ReactElement {
 }
 
 function NoSpotView(): ReactElement {
-  const navigation = useRootNavigation();
+  const scanAction = useScanAction();
   const allowLocation = useAllowLocation();
 
   return allowLocation ? (
@@ -54,11 +54,7 @@ function NoSpotView(): ReactElement {
     />
   ) : (
     <StateView
-      action={{
-        label: 'Scan a sign',
-        icon: 'scan',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Scan' }),
-      }}
+      action={scanAction}
       icon="car"
       message="Scan the sign where you park, and we’ll walk you back to your car."
       title="No saved spot"

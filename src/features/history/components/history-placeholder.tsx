@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { ListSkeleton } from '@/components/list-skeleton';
 import { RequestErrorView } from '@/components/request-error-view';
 import { StateView } from '@/components/state-view';
-import { useRootNavigation } from '@/navigation/routes';
+import { useScanAction } from '@/hooks/use-scan-action';
 
 /** The error, loading or empty state of a list without rows. */
 export function HistoryPlaceholder({ history }: { history: UseInfiniteQueryResult }): ReactElement {
-  const navigation = useRootNavigation();
+  const scanAction = useScanAction();
 
   if (history.isError && !history.isFetching) {
     return <RequestErrorView error={history.error} onRetry={() => void history.refetch()} />;
@@ -18,11 +18,7 @@ export function HistoryPlaceholder({ history }: { history: UseInfiniteQueryResul
   }
   return (
     <StateView
-      action={{
-        label: 'Scan a sign',
-        icon: 'scan',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Scan' }),
-      }}
+      action={scanAction}
       icon="time"
       message="Each verdict is saved here with its spot and reminder."
       title="No scans yet — snap a sign to start"
